@@ -1,0 +1,43 @@
+import {jsonArrayFrom, jsonObjectFrom} from 'kysely/helpers/postgres';
+import type {Profile} from '@supply/contract/profile';
+import type {Caller} from '../platform/caller';
+import type {Db} from '../platform/database/db';
+
+export async function loadProfile(db: Db, caller: Caller): Promise<Profile> {
+  const {addresses, approver, chosenShipToId, defaultShipToId, chosenCostCenter, ...company} =
+    await db
+      .selectFrom('users')
+      .innerJoin('companies', 'companies.id', 'users.companyId')
+      .where('users.id', '=', caller.id)
+      .select(['chosenShipToId', 'defaultShipToId', 'chosenCostCenter'])
+      .select(['companies.id', 'companies.name', 'terms', 'repName', 'repEmail', 'repPhone'])
+      .select(eb => [
+        jsonObjectFrom(
+          eb
+            .selectFrom('users as approvers')
+            .select(['id', 'name', 'email'])
+            .whereRef('approvers.id', '=', 'users.approverId'),
+        ).as('approver'),
+        jsonArrayFrom(
+          eb
+            .selectFrom('addresses')
+            .select(['id', 'label', 'line1', 'city', 'region', 'postal'])
+            .whereRef('addresses.companyId', '=', 'companies.id')
+            .where('addresses.retired', '=', false)
+            .orderBy('label'),
+        ).as('addresses'),
+      ])
+      .executeTakeFirstOrThrow();
+  // The back office may since have retired what the user chose.
+  const chosenShipTo = addresses.find(address => address.id === chosenShipToId);
+  return {
+    user: {
+      ...caller,
+      defaultShipToId: chosenShipTo?.id ?? defaultShipToId,
+      defaultCostCenter: caller.company.costCenters.find(name => name === chosenCostCenter) ?? null,
+    },
+    company: {...company, ...caller.company, accountNumber: company.id},
+    addresses: addresses.map(address => ({...address, companyId: company.id})),
+    approver,
+  };
+}

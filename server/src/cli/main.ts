@@ -1,0 +1,42 @@
+#!/usr/bin/env node
+import {StartupError} from '../platform/errors';
+
+interface Command {
+  usage: string;
+  does: string;
+  load: () => Promise<{run: (args: string[]) => Promise<void>}>;
+}
+
+const COMMANDS = new Map<string, Command>([
+  ['serve', {usage: 'serve', does: 'Run the service', load: () => import('./serve')}],
+  [
+    'import',
+    {
+      usage: 'import PATH',
+      does: 'Send a CSV file, or a folder of them, to the running service',
+      load: () => import('./import'),
+    },
+  ],
+]);
+
+const HELP = [
+  'Usage: supply COMMAND',
+  '',
+  ...[...COMMANDS.values()].map(({usage, does}) => `  ${usage.padEnd(26)}${does}`),
+].join('\n');
+
+const [name = 'help', ...args] = process.argv.slice(2);
+const command = COMMANDS.get(name);
+
+try {
+  if (command) {
+    await (await command.load()).run(args);
+  } else if (['help', '--help', '-h'].includes(name)) {
+    console.log(HELP);
+  } else {
+    throw new StartupError(`Unknown command "${name}".\n\n${HELP}`);
+  }
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,140 @@
+import {type OrderRequest, poNumberFor, type Quote} from '@supply/contract/checkout';
+import {problemWith} from '@supply/contract/fields';
+import {lockCart, removeOrdered} from '../carts/cart';
+import type {Caller} from '../platform/caller';
+import type {Context} from '../platform/context';
+import {ApiError, conflict, invalid} from '../platform/errors';
+import {hashOf} from '../platform/secrets';
+import {inTransaction} from '../platform/transaction';
+import {moveStock, WAREHOUSE} from '../stock/stock';
+import {loadOrder} from './order-view';
+import {priceRequest} from './quote';
+import {recordStatus} from './transition';
+
+/** Another order took the stock between the quote and the hold. */
+class StockGone extends Error {}
+
+const changed = (quote: Quote) =>
+  conflict('quote_changed', 'Prices or stock have changed. Check the order and confirm again.', {
+    quote,
+  });
+
+function checkCompanyRules({company}: Caller, {poNumber, costCenter, payment}: OrderRequest) {
+  const poProblem = problemWith(poNumberFor(company), poNumber ?? '');
+  if (poProblem) {
+    throw invalid('poNumber', poProblem);
+  }
+  if (costCenter && !company.costCenters.includes(costCenter)) {
+    throw invalid('costCenter', "Choose one of your company's cost centers.");
+  }
+  if (payment === 'card' && !company.cardOnFile) {
+    throw invalid('payment', 'Your company has no card on file. Use account billing.');
+  }
+}
+
+const isAsSeen = (quote: Quote, request: OrderRequest) =>
+  quote.unavailable.length === 0 &&
+  quote.totalCents === request.totalCents &&
+  quote.lines.every((line, index) => line.unitPriceCents === request.lines[index]?.unitPriceCents);
+
+async function placeOrder(
+  tx: Context,
+  caller: Caller,
+  request: OrderRequest,
+  idempotencyKey: string,
+) {
+  const {db} = tx;
+  const cart = await lockCart(db, caller.id);
+  const requestHash = hashOf(JSON.stringify(request));
+  const earlier = await db
+    .selectFrom('orders')
+    .select(['id', 'requestHash'])
+    .where('userId', '=', caller.id)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  if (earlier) {
+    if (earlier.requestHash !== requestHash) {
+      throw new ApiError(
+        422,
+        'key_reused',
+        'This Idempotency-Key was already used for a different order.',
+      );
+    }
+    return earlier.id;
+  }
+
+  checkCompanyRules(caller, request);
+  const {quote, destination} = await priceRequest(tx, caller, request);
+  if ((request.cartVersion ?? cart.version) !== cart.version) {
+    throw conflict(
+      'cart_changed',
+      'Your cart changed on another device. Check it and confirm again.',
+      {quote},
+    );
+  }
+  if (!isAsSeen(quote, request)) {
+    throw changed(quote);
+  }
+
+  const waits = quote.needsApproval;
+  const card = request.payment === 'card' ? caller.company.cardOnFile : null;
+  const order = await db
+    .insertInto('orders')
+    .values({
+      userId: caller.id,
+      companyId: caller.companyId,
+      status: waits ? 'pending_approval' : 'submitted',
+      fulfillment: request.fulfillment,
+      storeId: destination.storeId,
+      shipToId: destination.shipToId,
+      place: JSON.stringify(destination.place),
+      poNumber: request.poNumber || null,
+      costCenter: request.costCenter || null,
+      payment: request.payment,
+      card,
+      subtotalCents: quote.subtotalCents,
+      taxCents: quote.taxCents,
+      totalCents: quote.totalCents,
+      approverId: waits ? caller.approverId : null,
+      idempotencyKey,
+      requestHash,
+      createdAt: tx.now(),
+      updatedAt: tx.now(),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('orderLines')
+    .values(
+      quote.lines.map((line, position) => ({
+        ...line,
+        position,
+        orderId: order.id,
+        companyId: order.companyId,
+      })),
+    )
+    .execute();
+  await removeOrdered(tx, caller.id, quote.lines);
+  await recordStatus(tx, order, 'submit', {by: caller});
+  // Last, because other buyers wait on these rows until the commit.
+  if (!(await moveStock(db, 'hold', destination.storeId ?? WAREHOUSE, quote.lines))) {
+    throw new StockGone();
+  }
+  return order.id;
+}
+
+export async function submit(
+  ctx: Context,
+  caller: Caller,
+  request: OrderRequest,
+  idempotencyKey: string,
+) {
+  try {
+    const orderId = await inTransaction(ctx, tx => placeOrder(tx, caller, request, idempotencyKey));
+    return await loadOrder(ctx.db, orderId, caller.id);
+  } catch (error) {
+    throw error instanceof StockGone
+      ? changed((await priceRequest(ctx, caller, request)).quote)
+      : error;
+  }
+}
