@@ -76,7 +76,7 @@ export const order = z.object({
 });
 export type Order = z.infer<typeof order>;
 
-const orderFilters = z.object({
+export const orderFilters = z.object({
   status: queryList(orderStatus).optional(),
   /** `all` is every order that the caller may see. */
   scope: z.enum(['mine', 'all']).optional(),

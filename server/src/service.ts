@@ -7,7 +7,7 @@ import type {Context} from './platform/context';
 import {openDatabase} from './platform/database/open';
 import type {Endpoint} from './platform/endpoint';
 import {StartupError} from './platform/errors';
-import {type Job, startJobs} from './platform/jobs';
+import {idleJobs, type Job, startJobs} from './platform/jobs';
 import {loadSigningKey} from './platform/secrets';
 import {type Settings, urlOf} from './platform/settings';
 
@@ -33,7 +33,7 @@ export async function startService(settings: Settings, options: ServiceOptions =
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   let url = urlOf(settings.host, settings.port);
-  let running: ReturnType<typeof startJobs> | undefined;
+  let running = idleJobs;
   const ctx: Context = {
     db,
     embedded,
@@ -44,12 +44,12 @@ export async function startService(settings: Settings, options: ServiceOptions =
     log: app.log,
     signingKey: await loadSigningKey(db),
     publicUrl: () => settings.publicUrl ?? url,
-    wake: name => running?.wake(name),
+    wake: name => running.wake(name),
   };
 
   async function stop() {
     await app.close();
-    await running?.stop();
+    await running.stop();
     mailer.close();
     await db.destroy();
   }

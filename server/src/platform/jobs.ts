@@ -37,3 +37,6 @@ export function startJobs(ctx: Context, jobs: Job[]) {
     },
   };
 }
+
+/** Stands for the jobs until they start. */
+export const idleJobs: ReturnType<typeof startJobs> = {wake: () => {}, stop: async () => {}};

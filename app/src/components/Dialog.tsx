@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+import {Button} from './Button';
+import {Overlay} from './Overlay';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  message: string;
+  confirm: string;
+  keep: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+/** Asks before something that cannot be undone. Open while it is mounted. */
+export function Dialog({title, message, confirm, keep, onConfirm, onClose}: Props) {
+  return (
+    <Overlay title={title} onClose={onClose} className="justify-center px-6">
+      <View className="w-full max-w-sm gap-3 rounded-3xl border border-line bg-card p-5">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text tone="quiet">{message}</Text>
+        <Button
+          title={confirm}
+          variant="danger"
+          onPress={() => {
+            onClose();
+            onConfirm();
+          }}
+        />
+        <Button title={keep} variant="secondary" onPress={onClose} />
+      </View>
+    </Overlay>
+  );
+}

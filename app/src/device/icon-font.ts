@@ -1,0 +1,2 @@
+/** Phones get the icon font from their native project. */
+export function loadIconFont() {}

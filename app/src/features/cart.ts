@@ -1,0 +1,53 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+import type {Cart} from '@supply/contract/cart';
+import {orderPlaced} from './checkout';
+import {editsSynced, type QueuedEdit} from './queue';
+
+const initialState: Cart = {version: 0, lines: [], fulfillment: 'ship', storeId: null};
+
+/** The cart as the server last gave it. Screens show `selectCart`, which adds the queued edits. */
+export const cart = createSlice({
+  name: 'cart',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(editsSynced, (_saved, {payload}) => payload.reply.cart)
+      .addCase(orderPlaced, (saved, {payload: {order, cartVersion}}) => {
+        if (saved.version === cartVersion) {
+          saved.lines = saved.lines.filter(line => !order.lines.some(({sku}) => sku === line.sku));
+        }
+      }),
+});
+
+function withEdits(saved: Cart, edits: QueuedEdit[]): Cart {
+  const lines = new Map(saved.lines.map(line => [line.sku, line]));
+  let {fulfillment, storeId} = saved;
+  for (const {change, product: shown} of edits) {
+    if (change.kind === 'cart.fulfillment') {
+      ({fulfillment, storeId} = change);
+    } else if (change.kind === 'cart.line') {
+      const {sku, qty} = change;
+      const product = lines.get(sku)?.product ?? shown;
+      if (qty > 0 && product) {
+        lines.set(sku, {sku, qty, unitPriceCents: product.priceCents, product});
+      } else {
+        lines.delete(sku);
+      }
+    }
+  }
+  return {version: saved.version, lines: [...lines.values()], fulfillment, storeId};
+}
+
+interface State {
+  cart: Cart;
+  queue: QueuedEdit[];
+}
+
+export const selectCart = createSelector(
+  [(state: State) => state.cart, (state: State) => state.queue],
+  withEdits,
+);
+
+export const selectQtyInCart = (state: State, sku: string) =>
+  selectCart(state).lines.find(line => line.sku === sku)?.qty ?? 0;

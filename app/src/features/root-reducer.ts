@@ -1,0 +1,37 @@
+import {combineSlices, type UnknownAction} from '@reduxjs/toolkit';
+import {appearance} from './appearance';
+import {cart} from './cart';
+import {checkout} from './checkout';
+import {copies} from './copies';
+import {queue} from './queue';
+import {session, sessionExpired, signedIn, signedOut} from './session';
+
+const SLICES = [appearance, session, cart, queue, checkout, copies] as const;
+export const PERSISTED = SLICES.map(slice => slice.name);
+
+const combined = combineSlices(...SLICES);
+export type RootState = ReturnType<typeof combined>;
+
+/** What is left on the phone when its user changes or their session ends. */
+function survivors(state: RootState, action: UnknownAction): Partial<RootState> {
+  const ofTheDevice = {appearance: state.appearance};
+  if (
+    signedOut.match(action) ||
+    (signedIn.match(action) && action.payload !== state.session.userId)
+  ) {
+    return ofTheDevice;
+  }
+  if (sessionExpired.match(action)) {
+    return {
+      ...ofTheDevice,
+      session: state.session,
+      cart: state.cart,
+      queue: state.queue,
+      checkout: state.checkout,
+    };
+  }
+  return state;
+}
+
+export const rootReducer = (state: RootState | undefined, action: UnknownAction) =>
+  combined(state && survivors(state, action), action);

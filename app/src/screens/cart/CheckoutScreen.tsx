@@ -1,0 +1,125 @@
+import {useState} from 'react';
+import type {Quote} from '@supply/contract/checkout';
+import {formatCents} from '@supply/contract/money';
+import type {Profile} from '@supply/contract/profile';
+import {Banner, RetryBanner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Loaded} from '../../components/Loaded';
+import {OrderLines} from '../../components/order/OrderLines';
+import {Totals} from '../../components/order/Totals';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Skeleton} from '../../components/Skeleton';
+import {SyncFailure} from '../../components/SyncFailure';
+import {Text} from '../../components/Text';
+import {useIsOnline} from '../../context/connectivity';
+import {useAppSelector} from '../../features/store';
+import {codeOf, fieldErrorsOf, isRefusal} from '../../services/api-error';
+import {useProfile} from '../../services/profile';
+import {changesSince, type Seen} from './changes';
+import {Billing} from './components/Billing';
+import {ShipTo} from './components/ShipTo';
+import {Shortages} from './components/Shortages';
+import {Unconfirmed} from './components/Unconfirmed';
+import {useBilling} from './use-billing';
+import {useCartQuote} from './use-cart-quote';
+import {usePlaceOrder} from './use-place-order';
+
+function CheckoutForm({profile}: {profile: Profile}) {
+  const isOnline = useIsOnline();
+  const isUnconfirmed = useAppSelector(state => state.checkout.unconfirmed !== null);
+  const {cart, shipTo, request, query, quote} = useCartQuote();
+  const {values, poProblem} = useBilling(profile);
+  const {place, error, isPending} = usePlaceOrder();
+  const [seen, setSeen] = useState<Seen>({lines: cart.lines});
+
+  if (cart.lines.length === 0 && !isUnconfirmed) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="cart-outline"
+          title="Your cart is empty"
+          message="If you ordered it on another device, it is under Orders."
+        />
+      </Screen>
+    );
+  }
+
+  const changes = quote ? changesSince(seen, quote) : [];
+  const errors = fieldErrorsOf(error);
+  const canSubmit = isOnline && !poProblem && !isUnconfirmed && quote?.unavailable.length === 0;
+  const verb =
+    changes.length > 0
+      ? 'Confirm and submit'
+      : quote?.needsApproval
+        ? 'Submit for approval'
+        : 'Submit order';
+  const submit = (shown: Quote) => {
+    setSeen(shown);
+    const lines = shown.lines.map(({sku, qty, unitPriceCents}) => ({sku, qty, unitPriceCents}));
+    place({...request, ...values, lines, totalCents: shown.totalCents, cartVersion: cart.version});
+  };
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Unconfirmed place={place} />
+          {isRefusal(error) && codeOf(error) !== 'invalid_input' && <RetryBanner error={error} />}
+          {!isOnline && (
+            <Text variant="small" tone="quiet">
+              Submitting needs a connection. What you typed is kept.
+            </Text>
+          )}
+          {quote?.needsApproval && (
+            <Text variant="small" tone="warning">
+              This is over your {formatCents(profile.user.spendLimitCents)} limit, so it goes to{' '}
+              {quote.approverName} for approval.
+            </Text>
+          )}
+          <Button
+            title={quote ? `${verb} · ${formatCents(quote.totalCents)}` : verb}
+            disabled={!canSubmit}
+            busy={isPending}
+            onPress={() => quote && submit(quote)}
+          />
+        </>
+      }>
+      <SyncFailure />
+      {changes.length > 0 && (
+        <Banner tone="warning" title="Prices have changed">
+          {changes.map(change => (
+            <Text key={change} variant="small">
+              {change}
+            </Text>
+          ))}
+        </Banner>
+      )}
+      <Shortages unavailable={quote?.unavailable ?? []} />
+      <ShipTo addresses={profile.addresses} chosen={shipTo} error={errors.shipToId} />
+      <Billing profile={profile} errors={errors} />
+      <Section title="Items">
+        <Loaded query={query} skeleton={<Skeleton rows={1} />}>
+          {({lines, subtotalCents, taxCents}) => (
+            <>
+              <OrderLines lines={lines} />
+              <Totals subtotalCents={subtotalCents} taxCents={taxCents} />
+            </>
+          )}
+        </Loaded>
+      </Section>
+    </Screen>
+  );
+}
+
+export function CheckoutScreen() {
+  const profile = useProfile();
+  return profile.data ? (
+    <CheckoutForm profile={profile.data} />
+  ) : (
+    <Screen>
+      <Loaded query={profile} />
+    </Screen>
+  );
+}

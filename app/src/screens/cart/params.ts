@@ -1,0 +1,5 @@
+export type CartParams = {
+  Cart: undefined;
+  Checkout: undefined;
+  Confirmation: {id: string};
+};

@@ -1,0 +1,4 @@
+import type {Product} from '@supply/contract/products';
+
+/** Whether the product can be added to the cart. */
+export const useCanBuy = (product: Product) => product.inStock;
