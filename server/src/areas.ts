@@ -11,6 +11,14 @@ import {upkeepJob} from './platform/database/upkeep';
 import {mailJob} from './platform/mail';
 import {platformRoutes} from './platform/routes';
 import {syncRoutes} from './sync/routes';
+import {storeRoutes} from './stores/routes';
+import {counterRoutes} from './counter/routes';
+import {printerRoutes} from './printers/routes';
+import {listRoutes} from './lists/routes';
+import {shipmentRoutes} from './shipments/routes';
+import {scanRoutes} from './scan/routes';
+import {mediaRoutes} from './media/routes';
+import {backupRoutes} from './backup/routes';
 
 export const ENDPOINTS = [
   ...platformRoutes,
@@ -21,6 +29,14 @@ export const ENDPOINTS = [
   ...syncRoutes,
   ...orderRoutes,
   ...notificationRoutes,
+  ...storeRoutes,
+  ...counterRoutes,
+  ...printerRoutes,
+  ...listRoutes,
+  ...shipmentRoutes,
+  ...scanRoutes,
+  ...mediaRoutes,
+  ...backupRoutes,
   ...importRoutes,
 ];
 

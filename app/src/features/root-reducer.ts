@@ -1,12 +1,14 @@
 import {combineSlices, type UnknownAction} from '@reduxjs/toolkit';
+import {alerts} from './alerts';
 import {appearance} from './appearance';
 import {cart} from './cart';
 import {checkout} from './checkout';
 import {copies} from './copies';
 import {queue} from './queue';
+import {searches} from './searches';
 import {session, sessionExpired, signedIn, signedOut} from './session';
 
-const SLICES = [appearance, session, cart, queue, checkout, copies] as const;
+const SLICES = [appearance, session, cart, queue, checkout, copies, searches, alerts] as const;
 export const PERSISTED = SLICES.map(slice => slice.name);
 
 const combined = combineSlices(...SLICES);

@@ -5,11 +5,21 @@ import type {AccountParams} from '../screens/account/params';
 import type {CartParams} from '../screens/cart/params';
 import type {OrderParams} from '../screens/orders/params';
 import type {ShopParams} from '../screens/shop/params';
+import type {StoreParams} from '../screens/stores/params';
+import type {PickupParams} from '../screens/pickup/params';
+import type {PrinterParams} from '../screens/printers/params';
+import type {ListParams} from '../screens/lists/params';
+import type {ScannerParams} from '../screens/scanner/params';
 
 /** Params are strings, so that every screen has an address that a browser can reload. */
 export type StackParams = AccountParams &
   CartParams &
   OrderParams &
+  ScannerParams &
+  ListParams &
+  PrinterParams &
+  PickupParams &
+  StoreParams &
   ShopParams & {Home: undefined; Approvals: undefined; Notifications: undefined};
 
 export type TabName = 'HomeTab' | 'ShopTab' | 'CartTab' | 'OrdersTab' | 'AccountTab';

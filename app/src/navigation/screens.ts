@@ -5,6 +5,11 @@ import {HomeScreen} from '../screens/home/HomeScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {orderScreens} from '../screens/orders';
 import {shopScreens} from '../screens/shop';
+import {storeScreens} from '../screens/stores';
+import {pickupScreens} from '../screens/pickup';
+import {printerScreens} from '../screens/printers';
+import {listScreens} from '../screens/lists';
+import {scannerScreens} from '../screens/scanner';
 import type {Screens, StackParams} from './params';
 
 /** Every stack holds every screen, so that Back always returns to where the user came from. */
@@ -15,6 +20,11 @@ export const SCREENS: Screens<StackParams> = {
   ...shopScreens,
   ...cartScreens,
   ...orderScreens,
+  ...storeScreens,
+  ...pickupScreens,
+  ...printerScreens,
+  ...listScreens,
+  ...scannerScreens,
   ...accountScreens,
 };
 

@@ -8,6 +8,14 @@ interface Command {
 }
 
 const COMMANDS = new Map<string, Command>([
+  [
+    'demo',
+    {
+      usage: 'demo',
+      does: 'Run the app and the API with demo data, on this machine only',
+      load: () => import('./demo'),
+    },
+  ],
   ['serve', {usage: 'serve', does: 'Run the service', load: () => import('./serve')}],
   [
     'import',

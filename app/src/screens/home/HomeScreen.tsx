@@ -1,5 +1,7 @@
 import {View} from 'react-native';
+import {IconButton} from '../../components/Button';
 import {Icon} from '../../components/Icon';
+import {MyPrinters} from '../../components/printers/MyPrinters';
 import {Screen} from '../../components/Screen';
 import {SEARCH_BOX} from '../../components/SearchBar';
 import {Text} from '../../components/Text';
@@ -8,7 +10,10 @@ import {useAppNavigation} from '../../navigation/use-app-navigation';
 import {useProfile} from '../../services/profile';
 import {queryClient} from '../../services/query-client';
 import {syncNow} from '../../sync/sync';
+import {AccountFigures} from './components/AccountFigures';
 import {ApprovalsCard} from './components/ApprovalsCard';
+import {HomeLists} from './components/HomeLists';
+import {OpenPickups} from './components/OpenPickups';
 import {RecentOrders} from './components/RecentOrders';
 
 const refresh = () => Promise.all([queryClient.invalidateQueries(), syncNow()]);
@@ -39,9 +44,20 @@ export function HomeScreen() {
             Search products
           </Text>
         </Touchable>
+        <IconButton
+          icon="barcode-outline"
+          tone="on-fill"
+          label="Scan a barcode"
+          onPress={() => navigation.navigate('Scanner')}
+          className="min-h-12 min-w-12 bg-brand-fill"
+        />
       </View>
+      <OpenPickups />
       <ApprovalsCard />
+      <AccountFigures />
+      <MyPrinters />
       <RecentOrders />
+      <HomeLists />
     </Screen>
   );
 }

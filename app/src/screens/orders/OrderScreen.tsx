@@ -6,6 +6,8 @@ import {Fact} from '../../components/Fact';
 import {Loaded} from '../../components/Loaded';
 import {Decision} from '../../components/order/Decision';
 import {OrderLines} from '../../components/order/OrderLines';
+import {PickupProgress} from '../../components/order/PickupProgress';
+import {RequesterSpend} from '../../components/order/RequesterSpend';
 import {Totals} from '../../components/order/Totals';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -16,6 +18,8 @@ import {useProfile} from '../../services/profile';
 import {formatDateTime} from '../../utils/dates';
 import {CancelOrder} from './components/CancelOrder';
 import {OrderSummary} from './components/OrderSummary';
+import {Reorder} from './components/Reorder';
+import {Shipments} from './components/Shipments';
 
 export function OrderScreen({route}: ScreenProps<'Order'>) {
   const query = useOrder(route.params.id);
@@ -30,6 +34,9 @@ export function OrderScreen({route}: ScreenProps<'Order'>) {
         {order => (
           <>
             <OrderSummary order={order} />
+            {toDecide && <RequesterSpend order={order} />}
+            <PickupProgress order={order} />
+            <Shipments order={order} />
             <Section title="Items">
               <OrderLines lines={order.lines} />
               <Totals subtotalCents={order.subtotalCents} taxCents={order.taxCents} />
@@ -59,6 +66,7 @@ export function OrderScreen({route}: ScreenProps<'Order'>) {
                 />
               </Card>
             </Section>
+            {!toDecide && <Reorder order={order} />}
             {order.userId === user?.id && allows(order, 'cancel') && <CancelOrder order={order} />}
           </>
         )}

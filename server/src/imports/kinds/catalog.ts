@@ -5,6 +5,7 @@ import {text} from '@supply/contract/fields';
 import {MAX_SKU_LENGTH} from '@supply/contract/limits';
 import {PPM} from '@supply/contract/money';
 import {CATEGORY_SEPARATOR, supplyType} from '@supply/contract/products';
+import {reindexProducts} from '../../catalog/reindex';
 import {WAREHOUSE} from '../../stock/stock';
 import {count, listOf, oneOf, optional, price, scaled, textOf, words, yesNo} from '../columns';
 import type {Kind} from '../kind';
@@ -85,7 +86,9 @@ export const products: Kind = {
       values: {on_hand: 'stock'},
     },
   ],
-  async after({db}, {from, has}) {
+  async after(tx, {from, has}) {
+    const {db} = tx;
+    await reindexProducts(tx, sql`select s.sku from ${from}`);
     if (has('upc')) {
       await sql`delete from product_barcodes b using ${from} where b.sku = s.sku and b.gtin <> all(s.gtins)`.execute(
         db,

@@ -4,9 +4,24 @@ import platform from './001-platform';
 import accounts from './002-accounts';
 import catalog from './003-catalog';
 import orders from './004-orders';
+import search from './005-search';
+import spend from './006-spend';
+import counter from './007-counter';
+import printers from './008-printers';
+import listsAndTracking from './009-lists-and-tracking';
 
 /** Append only: a released migration never changes. */
-const SCRIPTS = [platform, accounts, catalog, orders];
+const SCRIPTS = [
+  platform,
+  accounts,
+  catalog,
+  orders,
+  search,
+  spend,
+  counter,
+  printers,
+  listsAndTracking,
+];
 
 const migrations: Record<string, Migration> = Object.fromEntries(
   SCRIPTS.map((script, index) => [

@@ -5,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {Decision} from '../../../components/order/Decision';
+import {RequesterSpend} from '../../../components/order/RequesterSpend';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useAppNavigation} from '../../../navigation/use-app-navigation';
@@ -32,6 +33,7 @@ export function ApprovalCard({order}: {order: Order}) {
           <Icon name="chevron-forward" size={18} />
         </View>
       </Touchable>
+      <RequesterSpend order={order} />
       <Decision small order={order} />
     </Card>
   );

@@ -1,0 +1,3 @@
+export function FinderOffer(_props: {query: string}) {
+  return null;
+}

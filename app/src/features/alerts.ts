@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const alerts = createSlice({name: 'alerts', initialState: {}, reducers: {}});

@@ -1,0 +1,3 @@
+export function AccountFigures() {
+  return null;
+}

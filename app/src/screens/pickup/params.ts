@@ -1,0 +1,1 @@
+export type PickupParams = {PickupPass: {id: string}};

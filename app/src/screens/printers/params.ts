@@ -1,0 +1,1 @@
+export type PrinterParams = {Finder: {q?: string} | undefined; SavedPrinter: {id: string}};

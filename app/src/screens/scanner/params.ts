@@ -1,0 +1,1 @@
+export type ScannerParams = {Scanner: {for?: 'finder'} | undefined};

@@ -1,0 +1,1 @@
+throw new Error('The phone builds are not checked yet.');
