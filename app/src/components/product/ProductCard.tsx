@@ -3,6 +3,8 @@ import {View} from 'react-native';
 import type {Product} from '@supply/contract/products';
 import {useAppNavigation} from '../../navigation/use-app-navigation';
 import {CARD} from '../Card';
+import {FitChip} from '../printers/FitChip';
+import {PickupChip} from '../stores/PickupChip';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {CartControl} from './CartControl';
@@ -12,6 +14,8 @@ import {StockChip} from './StockChip';
 
 interface Props {
   product: Product;
+  /** The card is a line of the cart. */
+  inCart?: boolean;
   /** More chips beside the stock. */
   chips?: ReactNode;
   /** In place of the price, and of Add or the cart's stepper. */
@@ -23,6 +27,7 @@ interface Props {
 /** A product wherever it is listed: search, cart, lists. */
 export function ProductCard({
   product,
+  inCart,
   chips,
   price = <Price product={product} />,
   control = <CartControl product={product} />,
@@ -46,6 +51,8 @@ export function ProductCard({
           </Text>
           <View className="flex-row flex-wrap gap-1">
             <StockChip product={product} />
+            <PickupChip product={product} />
+            <FitChip product={product} inCart={inCart} />
             {chips}
           </View>
         </View>
