@@ -1,8 +1,19 @@
 import {z} from 'zod';
 import {fulfillment} from './cart';
-import {cents, id, priceCents, qty, requiredText, sku, storeId, text, timestamp} from './fields';
+import {
+  cents,
+  id,
+  moment,
+  priceCents,
+  qty,
+  requiredText,
+  sku,
+  storeId,
+  text,
+  timestamp,
+} from './fields';
 import {MAX_CART_LINES, MAX_PO_LENGTH} from './limits';
-import {order, orderLine, payment} from './orders';
+import {collector, order, orderLine, payment} from './orders';
 import {route} from './route';
 
 export const wantedLine = z.object({sku, qty});
@@ -59,6 +70,9 @@ const orderRequest = quoteRequest.extend({
   payment,
   poNumber: text(MAX_PO_LENGTH).nullish(),
   costCenter: text(100).nullish(),
+  /** The promise that the buyer saw. */
+  readyBy: moment.nullish(),
+  collector: collector.nullish(),
   cartVersion: z.int32().nullish(),
 });
 export type OrderRequest = z.infer<typeof orderRequest>;

@@ -85,3 +85,6 @@ export function allows(order: {status: OrderStatus; fulfillment: string}, action
   const {from, only} = TRANSITIONS[action];
   return from.includes(order.status) && (only === undefined || only === order.fulfillment);
 }
+
+export const awaitsHandover = (order: {status: OrderStatus; fulfillment: string}) =>
+  order.fulfillment === 'pickup' && (allows(order, 'cancel') || allows(order, 'handOver'));

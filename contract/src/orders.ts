@@ -3,6 +3,7 @@ import {fulfillment} from './cart';
 import {
   cents,
   day,
+  email,
   id,
   idParams,
   pageOf,
@@ -35,6 +36,10 @@ export const orderLine = z.object({
   listPriceCents: cents,
 });
 export type OrderLine = z.infer<typeof orderLine>;
+
+/** Someone other than the buyer who may collect a pickup order. */
+export const collector = z.object({name: requiredText(80, 'Enter their name.'), email});
+export type Collector = z.infer<typeof collector>;
 
 const statusChange = z.object({
   at: timestamp,
@@ -69,6 +74,9 @@ export const order = z.object({
   /** Given to the buyer only, once the order is ready. */
   pickupCode: z.string().nullable(),
   readyBy: timestamp.nullable(),
+  collector: z.object({name: z.string(), email: z.string()}).nullable(),
+  /** The lines that the store turned out not to have, if that cancelled the order. */
+  shortSkus: z.array(z.string()).nullable(),
   history: z.array(statusChange),
   shipments: z.array(shipment),
   createdAt: timestamp,
@@ -141,4 +149,12 @@ export const cancelOrder = route({
   method: 'POST',
   path: '/orders/:id/cancel',
   summary: "Cancel the caller's own order. 409 once it has gone too far",
+});
+
+export const setCollector = route({
+  ...oneOrder,
+  method: 'PUT',
+  path: '/orders/:id/collector',
+  summary: 'Name someone else to collect a pickup order, or nobody',
+  body: z.object({collector: collector.nullable()}),
 });

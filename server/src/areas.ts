@@ -1,24 +1,25 @@
 import {accountRoutes} from './accounts/routes';
 import {authRoutes} from './auth/routes';
+import {backupRoutes} from './backup/routes';
 import {cartRoutes} from './carts/routes';
 import {catalogRoutes} from './catalog/routes';
+import {pickupDeadlineJob} from './counter/deadlines';
+import {counterRoutes} from './counter/routes';
 import {forgetJob} from './forget';
 import {importRoutes} from './imports/routes';
+import {listRoutes} from './lists/routes';
+import {mediaRoutes} from './media/routes';
 import {notificationRoutes} from './notifications/routes';
 import {approvalDeadlineJob} from './orders/approval-deadlines';
 import {orderRoutes} from './orders/routes';
 import {upkeepJob} from './platform/database/upkeep';
 import {mailJob} from './platform/mail';
 import {platformRoutes} from './platform/routes';
-import {syncRoutes} from './sync/routes';
-import {storeRoutes} from './stores/routes';
-import {counterRoutes} from './counter/routes';
 import {printerRoutes} from './printers/routes';
-import {listRoutes} from './lists/routes';
-import {shipmentRoutes} from './shipments/routes';
 import {scanRoutes} from './scan/routes';
-import {mediaRoutes} from './media/routes';
-import {backupRoutes} from './backup/routes';
+import {shipmentRoutes} from './shipments/routes';
+import {storeRoutes} from './stores/routes';
+import {syncRoutes} from './sync/routes';
 
 export const ENDPOINTS = [
   ...platformRoutes,
@@ -40,4 +41,4 @@ export const ENDPOINTS = [
   ...importRoutes,
 ];
 
-export const JOBS = [approvalDeadlineJob, forgetJob, upkeepJob, mailJob];
+export const JOBS = [approvalDeadlineJob, pickupDeadlineJob, forgetJob, upkeepJob, mailJob];

@@ -1,36 +1,51 @@
 import {existsSync} from 'node:fs';
 import fastifyStatic from '@fastify/static';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import {notFound} from '../platform/errors';
 import {packagePath} from '../platform/package-root';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
+const UNLISTED = {schema: {hide: true}};
 
-/** Serves the built browser app under `/app/`. The API works without it. */
+function cachingFor(path: string) {
+  if (HASHED_NAME.test(path)) {
+    return 'public, max-age=31536000, immutable';
+  }
+  return path.endsWith('.png') ? 'public, max-age=86400' : 'no-cache';
+}
+
+const sendPage = (reply: FastifyReply) => reply.sendFile('index.html');
+
+/** Serves the built browser app under `/app/`, and as the store counter. The API works without it. */
 export async function serveWebApp(app: FastifyInstance) {
   const root = packagePath('dist', 'app');
-  app.get('/', {schema: {hide: true}}, (_request, reply) => reply.redirect('/app/'));
   if (!existsSync(root)) {
     return;
   }
+  await app.register(fastifyStatic, {
+    root,
+    prefix: '/app/',
+    preCompressed: true,
+    cacheControl: false,
+    dotfiles: 'ignore',
+    setHeaders: (reply, path) => reply.header('cache-control', cachingFor(path)),
+  });
+  for (const [from, to] of [
+    ['/', '/app/'],
+    ['/app', '/app/'],
+    ['/counter', '/counter/'],
+  ] as const) {
+    app.get(from, UNLISTED, (_request, reply) => reply.redirect(to));
+  }
+  app.get('/counter/', UNLISTED, (_request, reply) => sendPage(reply));
+  // Screens have addresses of their own, which all open the one page.
   await app.register(
-    async scope => {
-      await scope.register(fastifyStatic, {
-        root,
-        preCompressed: true,
-        cacheControl: false,
-        setHeaders: (reply, path) =>
-          reply.header(
-            'cache-control',
-            HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-          ),
-      });
-      // Screens have addresses of their own, which all open the one page.
+    async scope =>
       scope.setNotFoundHandler((request, reply) =>
-        request.headers.accept?.includes('text/html')
-          ? reply.sendFile('index.html')
-          : reply.status(404).send({code: 'not_found', message: 'File not found.'}),
-      );
-    },
+        /\.\w+$/.test(request.url.split('?')[0] ?? '')
+          ? Promise.reject(notFound('File'))
+          : sendPage(reply),
+      ),
     {prefix: '/app'},
   );
 }

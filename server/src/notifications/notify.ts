@@ -1,13 +1,16 @@
 import {type NotificationType, TOGGLE_FOR} from '@supply/contract/notifications';
 import type {Context} from '../platform/context';
-import {queueMail} from '../platform/mail';
+import {type Mail, queueMail} from '../platform/mail';
 
 export interface Notice {
   type: NotificationType;
   title: string;
   body: string;
-  /** For what cannot wait until the app is next opened. The user's toggle still governs it. */
-  alsoByMail?: boolean;
+  /**
+   * For what cannot wait until the app is next opened; the user's toggle still governs it. An object
+   * adds text and attachments that only the e-mail carries.
+   */
+  alsoByMail?: boolean | Pick<Mail, 'body' | 'attachments'>;
 }
 
 export async function notify(
@@ -32,10 +35,17 @@ export async function notify(
       .where(TOGGLE_FOR[notice.type], 'is not', false)
       .select('email')
       .execute();
-    const body = `${notice.body}\n\nOpen the order:\n${tx.publicUrl()}/app/orders/${orderId}`;
+    const extra = alsoByMail === true ? undefined : alsoByMail;
+    const link = `Open the order:\n${tx.publicUrl()}/app/orders/${orderId}`;
+    const body = [notice.body, extra?.body, link].filter(Boolean).join('\n\n');
     await queueMail(
       tx,
-      recipients.map(({email}) => ({to: email, subject: notice.title, body})),
+      recipients.map(({email}) => ({
+        to: email,
+        subject: notice.title,
+        body,
+        attachments: extra?.attachments,
+      })),
     );
   }
 }

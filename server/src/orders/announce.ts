@@ -14,7 +14,16 @@ export interface Cause {
   note?: string;
 }
 
-/** What the buyer is told. Tracking events announce shipping themselves, with their details. */
+const cancelled =
+  (advice: string) =>
+  (order: OrderRow, {note}: Cause): Notice => ({
+    type: 'order_status',
+    title: `Order ${order.number} cancelled`,
+    body: `${note} ${advice}`,
+    alsoByMail: true,
+  });
+
+/** What the buyer is told. Tracking events and "ready" announce themselves, with their details. */
 const BUYER_NOTICES: Partial<Record<OrderEvent, (order: OrderRow, cause: Cause) => Notice>> = {
   approve: (order, {by}) => ({
     type: 'approval_result',
@@ -26,11 +35,13 @@ const BUYER_NOTICES: Partial<Record<OrderEvent, (order: OrderRow, cause: Cause) 
     title: `Order ${order.number} rejected`,
     body: `${by?.name} rejected your order: ${note}`,
   }),
-  expire: (order, {note}) => ({
+  expire: cancelled('Nothing was ordered.'),
+  cannotFill: cancelled('Open the order to get it from another store or have it shipped.'),
+  reshelve: cancelled('You will not be charged.'),
+  handOver: order => ({
     type: 'order_status',
-    title: `Order ${order.number} cancelled`,
-    body: `${note} Nothing was ordered.`,
-    alsoByMail: true,
+    title: `Order ${order.number} was picked up`,
+    body: `It was handed over at ${order.place.label}.`,
   }),
   accept: order => ({
     type: 'order_status',

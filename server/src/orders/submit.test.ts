@@ -122,3 +122,17 @@ test('paging through orders neither repeats nor skips', async () => {
   }
   expect(seen.sort()).toEqual(placed.map(order => order.id).sort());
 });
+
+test('a pickup promise that slipped to the next day must be confirmed', async () => {
+  server.clock.freezeAt('2031-05-07T20:15:00-05:00');
+  const buyer = await newBuyer();
+  const seen = await orderBody(
+    buyer,
+    {'PEN-1': 1},
+    {storeId: 'S2', readyBy: '2031-05-07T21:15:00-05:00'},
+  );
+  server.clock.advance(60_000);
+  const {status, body} = await submit(buyer, seen);
+  expect([status, body.quote.readyBy]).toEqual([409, '2031-05-08T16:00:00.000Z']);
+  expect((await submit(buyer, {...seen, readyBy: body.quote.readyBy})).status).toBe(200);
+});

@@ -1,5 +1,6 @@
 import {type OrderRequest, poNumberFor, type Quote} from '@supply/contract/checkout';
 import {problemWith} from '@supply/contract/fields';
+import {MINUTE} from '@supply/contract/time';
 import {lockCart, removeOrdered} from '../carts/cart';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
@@ -15,9 +16,13 @@ import {recordStatus} from './transition';
 class StockGone extends Error {}
 
 const changed = (quote: Quote) =>
-  conflict('quote_changed', 'Prices or stock have changed. Check the order and confirm again.', {
-    quote,
-  });
+  conflict(
+    'quote_changed',
+    'Something changed since you saw this order. Check it and confirm again.',
+    {
+      quote,
+    },
+  );
 
 function checkCompanyRules({company}: Caller, {poNumber, costCenter, payment}: OrderRequest) {
   const poProblem = problemWith(poNumberFor(company), poNumber ?? '');
@@ -32,7 +37,14 @@ function checkCompanyRules({company}: Caller, {poNumber, costCenter, payment}: O
   }
 }
 
+/** A promise moves with the clock while the buyer fills in the form; more than this is news. */
+const PROMISE_DRIFT_MS = 15 * MINUTE;
+
+const promiseSlipped = ({readyBy: now}: Quote, {readyBy: seen}: OrderRequest) =>
+  !!now && !!seen && Date.parse(now) - Date.parse(seen) > PROMISE_DRIFT_MS;
+
 const isAsSeen = (quote: Quote, request: OrderRequest) =>
+  !promiseSlipped(quote, request) &&
   quote.unavailable.length === 0 &&
   quote.totalCents === request.totalCents &&
   quote.lines.every((line, index) => line.unitPriceCents === request.lines[index]?.unitPriceCents);
@@ -92,6 +104,8 @@ async function placeOrder(
       costCenter: request.costCenter || null,
       payment: request.payment,
       card,
+      collector:
+        destination.storeId && request.collector ? JSON.stringify(request.collector) : null,
       subtotalCents: quote.subtotalCents,
       taxCents: quote.taxCents,
       totalCents: quote.totalCents,

@@ -1,7 +1,7 @@
-import type {Generated, Selectable} from 'kysely';
+import type {ColumnType, Generated, Selectable} from 'kysely';
 import type {Fulfillment} from '@supply/contract/cart';
 import type {OrderStatus} from '@supply/contract/order-states';
-import type {OrderLine, Payment} from '@supply/contract/orders';
+import type {Collector, OrderLine, Payment} from '@supply/contract/orders';
 import type {Place} from '@supply/contract/profile';
 import type {Shipment} from '@supply/contract/shipments';
 import type {Json} from '../platform/database/db';
@@ -29,6 +29,9 @@ interface OrdersTable {
   rejectReason: string | null;
   pickupCode: string | null;
   readyBy: Date | null;
+  readyAt: Date | null;
+  collector: ColumnType<Collector | null, string | null, string | null>;
+  shortSkus: string[] | null;
   idempotencyKey: string;
   requestHash: string;
   createdAt: Date;

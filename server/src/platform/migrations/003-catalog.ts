@@ -58,6 +58,7 @@ create table stock (
   held int not null default 0 check (held >= 0),
   primary key (location_id, sku)
 );
+create index on stock (sku);
 
 create table printers (
   id uuid primary key default gen_random_uuid(),
