@@ -1,5 +1,5 @@
 import type {Generated} from 'kysely';
-import type {StoreSchedule} from '@supply/contract/pickup-promise';
+import type {StoreSchedule} from '@supply/contract/store-hours';
 import type {Json} from '../platform/database/db';
 
 declare module '../platform/database/db' {
