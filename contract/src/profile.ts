@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {cents} from './fields';
+import {cents, id, requiredText} from './fields';
 import {role} from './roles';
 import {route} from './route';
 
@@ -53,7 +53,8 @@ export const profile = z.object({
   user,
   company,
   addresses: z.array(address),
-  approver: person.nullable(),
+  /** While the approver is not `available`, orders still wait, and the company's admins decide them. */
+  approver: person.extend({available: z.boolean()}).nullable(),
 });
 export type Profile = z.infer<typeof profile>;
 
@@ -62,5 +63,21 @@ export const getProfile = route({
   path: '/me',
   summary: 'The caller, their company, its addresses and their approver',
   access: 'user',
+  reply: profile,
+});
+
+/** A field that is left out stays. Null returns to the back office's ship-to, or to no cost center. */
+const defaults = z.object({
+  shipToId: id.nullish(),
+  costCenter: requiredText(100).nullish(),
+});
+export type Defaults = z.infer<typeof defaults>;
+
+export const chooseDefaults = route({
+  method: 'PATCH',
+  path: '/me/defaults',
+  summary: 'Choose the ship-to and cost center that checkout starts from',
+  access: 'user',
+  body: defaults,
   reply: profile,
 });

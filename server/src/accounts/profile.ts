@@ -1,7 +1,9 @@
+import {sql} from 'kysely';
 import {jsonArrayFrom, jsonObjectFrom} from 'kysely/helpers/postgres';
-import type {Profile} from '@supply/contract/profile';
+import type {Defaults, Profile} from '@supply/contract/profile';
 import type {Caller} from '../platform/caller';
 import type {Db} from '../platform/database/db';
+import {found, invalid} from '../platform/errors';
 
 export async function loadProfile(db: Db, caller: Caller): Promise<Profile> {
   const {addresses, approver, chosenShipToId, defaultShipToId, chosenCostCenter, ...company} =
@@ -16,6 +18,7 @@ export async function loadProfile(db: Db, caller: Caller): Promise<Profile> {
           eb
             .selectFrom('users as approvers')
             .select(['id', 'name', 'email'])
+            .select(sql<boolean>`active and role <> 'buyer'`.as('available'))
             .whereRef('approvers.id', '=', 'users.approverId'),
         ).as('approver'),
         jsonArrayFrom(
@@ -40,4 +43,24 @@ export async function loadProfile(db: Db, caller: Caller): Promise<Profile> {
     addresses: addresses.map(address => ({...address, companyId: company.id})),
     approver,
   };
+}
+
+export async function saveDefaults(db: Db, caller: Caller, {shipToId, costCenter}: Defaults) {
+  if (shipToId) {
+    const address = db
+      .selectFrom('addresses')
+      .select('id')
+      .where(eb => eb.and({id: shipToId, companyId: caller.companyId, retired: false}));
+    found(await address.executeTakeFirst(), 'Address');
+  }
+  if (costCenter && !caller.company.costCenters.includes(costCenter)) {
+    throw invalid('costCenter', "Choose one of your company's cost centers.");
+  }
+  if (shipToId !== undefined || costCenter !== undefined) {
+    await db
+      .updateTable('users')
+      .set({chosenShipToId: shipToId, chosenCostCenter: costCenter})
+      .where('id', '=', caller.id)
+      .execute();
+  }
 }

@@ -1,0 +1,81 @@
+import {sql} from 'kysely';
+import {z} from 'zod';
+import type {Balance, InvoiceStatus, listInvoices} from '@supply/contract/billing';
+import {day, text} from '@supply/contract/fields';
+import type {ParsedInput} from '@supply/contract/route';
+import {visibleTo} from '../orders/visibility';
+import type {Caller} from '../platform/caller';
+import type {Context} from '../platform/context';
+import {readCursor, toPage} from '../platform/paging';
+import {todayOf} from './calendar';
+
+/** An invoice is overdue from the day after it is due. Overpaying one lowers no other. */
+const invoicesOf = (ctx: Context, caller: Caller) =>
+  ctx.db
+    .selectFrom('invoices')
+    .where('companyId', '=', caller.companyId)
+    .selectAll()
+    .select([
+      sql<number>`greatest(amount_cents - paid_cents, 0)`.as('leftCents'),
+      sql<InvoiceStatus>`case when paid_cents >= amount_cents then 'paid'
+        when due < ${todayOf(ctx, caller)}::date then 'overdue' else 'open' end`.as('status'),
+    ])
+    .as('billed');
+
+export async function loadBalance(ctx: Context, caller: Caller): Promise<Balance> {
+  const {companyId} = caller;
+  const sums = await ctx.db
+    .selectFrom(invoicesOf(ctx, caller))
+    .select([
+      sql<number>`coalesce(sum(left_cents), 0)`.as('openBalanceCents'),
+      sql<number>`coalesce(sum(left_cents) filter (where status = 'overdue'), 0)`.as(
+        'overdueCents',
+      ),
+      sql<number>`count(*) filter (where status = 'overdue')`.as('overdueCount'),
+      sql<number | null>`(select credit_limit_cents from companies where id = ${companyId})`.as(
+        'creditLimitCents',
+      ),
+      sql<number>`(
+        select coalesce(sum(total_cents), 0) from orders
+        where company_id = ${companyId} and payment = 'account' and counts_as_spend(orders.status)
+          and not exists (
+            select from invoices where company_id = ${companyId} and order_number = orders.number)
+      )`.as('uninvoicedCents'),
+    ])
+    .executeTakeFirstOrThrow();
+  const {creditLimitCents, openBalanceCents, uninvoicedCents} = sums;
+  return {
+    ...sums,
+    availableCreditCents:
+      creditLimitCents === null ? null : creditLimitCents - openBalanceCents - uninvoicedCents,
+  };
+}
+
+const position = z.tuple([day, text(64)]);
+
+export async function findInvoices(
+  ctx: Context,
+  caller: Caller,
+  {status, cursor, limit}: ParsedInput<typeof listInvoices>['query'],
+) {
+  const direction = status && !status.includes('paid') ? 'asc' : 'desc';
+  const after = readCursor(position, cursor);
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const conditions = [
+    status && sql<boolean>`billed.status = any(${status})`,
+    after && sql<boolean>`(due, billed.number) ${beyond} (${after[0]}::date, ${after[1]})`,
+  ].filter(condition => !!condition);
+  const rows = await ctx.db
+    .selectFrom(invoicesOf(ctx, caller))
+    .leftJoin('orders', join =>
+      join.onRef('orders.number', '=', 'billed.orderNumber').on(visibleTo(caller)),
+    )
+    .select(['billed.number', 'billed.status', 'issued', 'due', 'amountCents', 'paidCents'])
+    .select(['leftCents', 'orders.id as orderId', 'orders.number as orderNumber'])
+    .where(eb => eb.and(conditions))
+    .orderBy('due', direction)
+    .orderBy('billed.number', direction)
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, invoice => [invoice.due, invoice.number]);
+}
