@@ -11,5 +11,17 @@ declare module '../platform/database/db' {
       modelKey: string;
     };
     printerSupplies: {printerId: string; sku: string};
+    finderEdition: {id: string};
+    savedPrinters: {
+      id: Generated<string>;
+      companyId: string;
+      userId: string;
+      printerId: string;
+      nickname: string;
+      location: string;
+      shared: boolean;
+    };
+    /** A supply put in a cart for one saved printer, and the order that then held it. */
+    printerPicks: {savedPrinterId: string; userId: string; sku: string; orderId: string | null};
   }
 }

@@ -1,0 +1,32 @@
+import type {Db} from '../platform/database/db';
+import type {Editing} from '../sync/stamp';
+import {visiblePrinters} from './saved-printers';
+
+/** Notes which printer a cart line is for. If that printer is gone, the line simply stays. */
+export async function pickForPrinter(
+  {tx: {db}, caller}: Editing,
+  {savedPrinterId, sku}: {savedPrinterId: string; sku: string},
+) {
+  await db
+    .insertInto('printerPicks')
+    .columns(['savedPrinterId', 'userId', 'sku'])
+    .expression(
+      visiblePrinters(db, caller)
+        .clearSelect()
+        .select(eb => ['id', eb.cast(eb.val(caller.id), 'uuid').as('by'), eb.val(sku).as('sku')])
+        .where('id', '=', savedPrinterId),
+    )
+    .onConflict(repeat => repeat.doNothing())
+    .execute();
+}
+
+/** Ties a new order's lines to the printers that they were picked for. Call after its lines exist. */
+export async function creditPrinters(db: Db, order: {id: string; userId: string}) {
+  await db
+    .updateTable('printerPicks')
+    .set({orderId: order.id})
+    .where('userId', '=', order.userId)
+    .where('orderId', 'is', null)
+    .where('sku', 'in', db.selectFrom('orderLines').select('sku').where('orderId', '=', order.id))
+    .execute();
+}
