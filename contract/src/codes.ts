@@ -16,3 +16,14 @@ export function toGtin(barcode: string) {
   }
   return digits.padStart(14, '0');
 }
+
+// A GS1 Digital Link, such as https://id.gs1.org/01/09520123456788/10/ABC.
+const DIGITAL_LINK = /^https?:\/\/[^/?#]+(?:\/[^?#]*?)?\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
+// The GS1-128 label of a case: "01", the GTIN, then other fields. Android puts "]C1" in front.
+const CASE_LABEL = /^(?:\]C1)?(?:01|\(01\))(\d{14})/;
+
+/** The GTIN that a scanned value holds, or null. An address is only read, never opened. */
+export function gtinIn(scanned: string) {
+  const [, embedded] = DIGITAL_LINK.exec(scanned) ?? CASE_LABEL.exec(scanned) ?? [];
+  return toGtin(embedded ?? scanned);
+}

@@ -1,2 +1,2 @@
-/** Written into the bundle at build time, from `.env`. */
-export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+/** Written into the bundle from `.env`. Metro refuses to build for a phone without it. */
+export const API_URL = process.env.EXPO_PUBLIC_API_URL!.replace(/\/+$/, '');

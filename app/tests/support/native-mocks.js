@@ -32,3 +32,11 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => (entry = false),
   };
 });
+
+// Tests put a code in view by calling this element's `onObjectsScanned`.
+jest.mock('react-native-vision-camera', () => ({
+  Camera: ({outputs: [{onObjectsScanned}], onError}) =>
+    require('react').createElement('Camera', {testID: 'camera', onObjectsScanned, onError}),
+  useObjectOutput: options => options,
+  isScannedCode: object => 'value' in object,
+}));

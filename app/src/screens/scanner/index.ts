@@ -1,6 +1,7 @@
 import type {Screens} from '../../navigation/params';
 import type {ScannerParams} from './params';
+import {ScannerScreen} from './ScannerScreen';
 
 export const scannerScreens: Screens<ScannerParams> = {
-  Scanner: {title: 'Scanner', component: () => null},
+  Scanner: {title: 'Scanner', component: ScannerScreen},
 };

@@ -1,0 +1,37 @@
+import {mkdtempSync, renameSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import sharp from 'sharp';
+
+const [WIDTH, HEIGHT] = [1280, 720];
+const BLANK = {create: {width: WIDTH, height: HEIGHT, channels: 3, background: 'white'}};
+
+/** Chromium's fake camera, playing one grey frame. It reads the frame each time that a page starts it. */
+export async function fakeCamera() {
+  const folder = mkdtempSync(join(tmpdir(), 'supply-camera-'));
+  const file = join(folder, 'frame.y4m');
+
+  /** Puts a picture (a file or its bytes) in the middle of the frame. */
+  async function pointAt(picture) {
+    const luma = await sharp(picture)
+      .flatten({background: 'white'})
+      .resize(WIDTH, HEIGHT, {fit: 'contain', background: 'white', withoutEnlargement: true})
+      .greyscale()
+      .raw()
+      .toBuffer();
+    const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
+    writeFileSync(`${file}.new`, Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, 128)]));
+    // A capture that is ending may still be reading the old file.
+    renameSync(`${file}.new`, file);
+  }
+
+  await pointAt(BLANK);
+  return {
+    pointAt,
+    browserArgs: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${file}`,
+    ],
+    remove: () => rmSync(folder, {recursive: true}),
+  };
+}
