@@ -28,8 +28,6 @@ export const spend = tally.extend({
   people: z.array(tally.extend({id: z.string(), name: z.string()})),
   /** Top-level categories, before tax. */
   categories: z.array(z.object({name: z.string(), totalCents: cents})),
-  /** The products that cost most, as the catalog has them today. */
-  topItems: z.array(z.object({product, qty: z.int(), totalCents: cents})),
 });
 export type Spend = z.infer<typeof spend>;
 
@@ -44,6 +42,18 @@ export const getSpend = route({
   access: 'user',
   query: spendQuery,
   reply: spend,
+});
+
+const topItem = z.object({product, qty: z.int(), totalCents: cents});
+export type TopItem = z.infer<typeof topItem>;
+
+export const listTopItems = route({
+  method: 'GET',
+  path: '/account/spend/top-items',
+  summary: 'The ten products that cost most in a period, each as the catalog has it today',
+  access: 'user',
+  query: spendQuery,
+  reply: z.object({items: z.array(topItem)}),
 });
 
 export const getPersonSpend = route({

@@ -136,7 +136,7 @@ describe('spend', () => {
       sumsBy(spend.costCenters, row => row.name),
       sumsBy(spend.people, row => row.id),
       sumsBy(spend.categories, row => row.name),
-      sumsBy(spend.topItems, row => row.product.sku),
+      sumsBy(spend.items, row => row.product.sku),
     ]).toEqual([
       sumsBy(placed, order => dayOf(order).slice(0, 7), orderTotal),
       sumsBy(placed, order => order.costCenter, orderTotal),
@@ -183,8 +183,9 @@ describe('spend', () => {
           const seen = orders.filter(
             order => SEES[key].includes(order.by) && dayOf(order) >= from && dayOf(order) <= to,
           );
-          const spend = await team[key].get(`/account/spend?from=${from}&to=${to}`);
-          expectPlainSums(spend, seen, dayOf, team);
+          const read = path => team[key].get(`${path}?from=${from}&to=${to}`);
+          const {items} = await read('/account/spend/top-items');
+          expectPlainSums({...(await read('/account/spend')), items}, seen, dayOf, team);
         }
       }
     });
@@ -194,9 +195,9 @@ describe('spend', () => {
   test('follows an order through approval and cancellation', async () => {
     const {buyer, approver} = await newTeam();
     const figures = async () => {
-      const {totalCents, pending, topItems} = await buyer.get('/account/spend');
+      const {totalCents, pending, categories} = await buyer.get('/account/spend');
       await rollUp();
-      return [totalCents, pending.totalCents, topItems.length];
+      return [totalCents, pending.totalCents, categories.length];
     };
     const order = await placeOrder(buyer, {'CHAIR-1': 1});
     expect(await figures()).toEqual([0, 15000, 0]);

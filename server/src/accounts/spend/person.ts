@@ -3,10 +3,10 @@ import {visibleTo} from '../../orders/visibility';
 import type {Caller} from '../../platform/caller';
 import type {Context} from '../../platform/context';
 import {found} from '../../platform/errors';
-import {orderedWithin, periodTo, todayOf} from '../calendar';
+import {orderedWithin, rangeOf} from '../calendar';
 
 export async function personSpend(ctx: Context, caller: Caller, userId: string) {
-  const month = periodTo(todayOf(ctx, caller), 'month');
+  const month = rangeOf(ctx, caller, {period: 'month'});
   const {rows} = await sql<{spendLimitCents: number; totalCents: number}>`
     select spend_limit_cents, (
       select coalesce(sum(total_cents), 0) from orders

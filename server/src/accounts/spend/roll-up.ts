@@ -4,13 +4,13 @@ import {SECOND} from '@supply/contract/time';
 import type {Db} from '../../platform/database/db';
 import type {Job} from '../../platform/jobs';
 
-/** Stands in `spend_by_item.user_id` for the whole company, so that an admin reads one row an item. */
+/** Stands in `spend_by_line.user_id` for the whole company, so that an admin reads fewer rows. */
 export const EVERYONE = '00000000-0000-0000-0000-000000000000';
 
 /** Short enough not to stall the embedded database, which has one connection. */
 const BATCH = 200;
 
-/** The lines of `counted.order_id`, times `counted.sign`, with the columns of `spend_by_item`. */
+/** The lines of `counted.order_id`, times `counted.sign`. */
 export const countedLines = sql`lateral (
   select sku, category_path[1] collate "C" as category, counted.sign * qty as qty,
     counted.sign * qty * unit_price_cents::bigint as total_cents,
@@ -36,12 +36,13 @@ async function foldBatch(db: Db) {
       on conflict (company_id, month, user_id, cost_center) do update set
         order_count = sums.order_count + excluded.order_count,
         total_cents = sums.total_cents + excluded.total_cents
-    ), items as (
-      insert into spend_by_item as sums
-      select company_id, owner, month, sku, category, sum(qty), sum(lines.total_cents), sum(list_cents)
-      from counted, ${countedLines}, unnest(array[user_id, ${EVERYONE}::uuid]) owner
+    ), line_groups as (
+      insert into spend_by_line as sums
+      select company_id, owner, grouped_by, month, name, sum(qty), sum(lines.total_cents), sum(list_cents)
+      from counted, ${countedLines}, unnest(array[user_id, ${EVERYONE}::uuid]) owner,
+        lateral (values ('category', category), ('sku', sku)) groups (grouped_by, name)
       group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
-      on conflict (company_id, user_id, month, sku, category) do update set
+      on conflict (company_id, user_id, grouped_by, month, name) do update set
         qty = sums.qty + excluded.qty,
         total_cents = sums.total_cents + excluded.total_cents,
         list_cents = sums.list_cents + excluded.list_cents

@@ -13,16 +13,17 @@ create table spend_by_buyer (
   primary key (company_id, month, user_id, cost_center)
 );
 
-create table spend_by_item (
+-- Each order line counts twice: under its category and under its SKU.
+create table spend_by_line (
   company_id text not null,
   user_id uuid not null,
+  grouped_by text not null,
   month timestamptz not null,
-  sku text collate "C" not null,
-  category text collate "C" not null,
+  name text collate "C" not null,
   qty bigint not null,
   total_cents bigint not null,
   list_cents bigint not null,
-  primary key (company_id, user_id, month, sku, category)
+  primary key (company_id, user_id, grouped_by, month, name)
 );
 
 -- Orders that began (1) or ceased (-1) to count and are not in the sums yet. Writers only append, so
