@@ -1,3 +1,30 @@
-import type {Endpoint} from '../platform/endpoint';
+import {getPicture} from '@supply/contract/media';
+import {endpoint} from '../platform/endpoint';
+import {found, notFound} from '../platform/errors';
+import {findDrawing} from './drawings';
+import {findFile} from './files';
+import {render} from './picture';
 
-export const mediaRoutes: Endpoint[] = [];
+const DRAWING_PATH = /^drawings\/([^/]+)(?:\/([^/]+))?$/;
+
+async function findPicture(path: string, dataDir?: string) {
+  const [, name, color] = DRAWING_PATH.exec(path) ?? [];
+  if (name) {
+    return findDrawing(name, color);
+  }
+  return dataDir === undefined ? undefined : findFile(dataDir, path);
+}
+
+export const mediaRoutes = [
+  endpoint(getPicture, async ({ctx, params: {'*': path}, query, request, reply}) => {
+    const picture = found(await findPicture(path, ctx.settings.dataDir), 'Picture');
+    const {bytes, etag} = await render(picture, query.size).catch((err: unknown) => {
+      ctx.log.warn({err, path}, 'Unreadable picture');
+      throw notFound('Picture');
+    });
+    reply.headers({etag, 'cache-control': 'public, max-age=86400, stale-while-revalidate=604800'});
+    return request.headers['if-none-match']?.includes(etag)
+      ? reply.status(304).send()
+      : reply.type('image/webp').send(bytes);
+  }),
+];
