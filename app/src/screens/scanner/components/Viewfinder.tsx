@@ -8,11 +8,36 @@ import {openSettings} from '../../../device/permissions';
 import {useCameraAccess} from '../use-camera-access';
 
 const CORNERS = [
-  'left-0 top-0 rounded-tl-2xl border-l-4 border-t-4',
-  'right-0 top-0 rounded-tr-2xl border-r-4 border-t-4',
-  'bottom-0 left-0 rounded-bl-2xl border-b-4 border-l-4',
-  'bottom-0 right-0 rounded-br-2xl border-b-4 border-r-4',
+  'left-0 top-0 border-l-4 border-t-4',
+  'right-0 top-0 border-r-4 border-t-4',
+  'bottom-0 left-0 border-b-4 border-l-4',
+  'bottom-0 right-0 border-b-4 border-r-4',
 ];
+
+/** Dims the picture around a window. Taps go through, to focus the camera. */
+function Aim({hint}: {hint: string}) {
+  return (
+    <View className="pointer-events-none flex-1">
+      <View className="grow items-center justify-end bg-scrim p-4">
+        <View className="rounded-2xl bg-on-paper px-4 py-2">
+          <Text variant="strong" tone="on-fill" className="text-center">
+            {hint}
+          </Text>
+        </View>
+      </View>
+      <View className="h-56 shrink flex-row">
+        <View className="flex-1 bg-scrim" />
+        <View className="w-3/4">
+          {CORNERS.map(corner => (
+            <View key={corner} className={`absolute h-9 w-9 border-brand-fill ${corner}`} />
+          ))}
+        </View>
+        <View className="flex-1 bg-scrim" />
+      </View>
+      <View className="grow bg-scrim p-9" />
+    </View>
+  );
+}
 
 interface Props extends Pick<CameraProps, 'onCodes'> {
   isOn: boolean;
@@ -37,18 +62,7 @@ export function Viewfinder({isOn, hint, onCodes}: Props) {
   return (
     <View className="flex-1 overflow-hidden bg-on-paper">
       {access === 'granted' && isOn && <Camera onCodes={onCodes} onFailure={fail} />}
-      <View className="pointer-events-none flex-1 items-center justify-center gap-4 px-6 py-4">
-        <View className="h-52 w-4/5 shrink">
-          {CORNERS.map(corner => (
-            <View key={corner} className={`absolute h-9 w-9 border-on-fill ${corner}`} />
-          ))}
-        </View>
-        <View className="rounded-2xl bg-on-paper px-4 py-2">
-          <Text variant="strong" tone="on-fill" className="text-center">
-            {hint}
-          </Text>
-        </View>
-      </View>
+      <Aim hint={hint} />
     </View>
   );
 }
