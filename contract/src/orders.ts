@@ -97,6 +97,10 @@ export const orderFilters = z.object({
   /** A top-level category. */
   category: text(100).optional(),
   sku: sku.optional(),
+  fulfillment: fulfillment.optional(),
+  taxed: queryFlag.optional(),
+  /** Has a line whose account price is not the list price. */
+  discounted: queryFlag.optional(),
 });
 export type OrderFilters = z.output<typeof orderFilters>;
 

@@ -1,4 +1,5 @@
 import {accountRoutes} from './accounts/routes';
+import {spendRollUpJob} from './accounts/spend/roll-up';
 import {authRoutes} from './auth/routes';
 import {backupRoutes} from './backup/routes';
 import {cartRoutes} from './carts/routes';
@@ -41,4 +42,11 @@ export const ENDPOINTS = [
   ...importRoutes,
 ];
 
-export const JOBS = [approvalDeadlineJob, pickupDeadlineJob, forgetJob, upkeepJob, mailJob];
+export const JOBS = [
+  approvalDeadlineJob,
+  pickupDeadlineJob,
+  spendRollUpJob,
+  forgetJob,
+  upkeepJob,
+  mailJob,
+];

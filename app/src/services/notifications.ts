@@ -9,13 +9,13 @@ import {call} from './api';
 import {BY_CURSOR} from './paging';
 import {queryClient} from './query-client';
 
-export const inboxQuery = infiniteQueryOptions({
+const inboxQuery = infiniteQueryOptions({
   queryKey: ['notifications'],
   queryFn: ({pageParam: cursor, signal}) => call(listNotifications, {query: {cursor}}, signal),
   ...BY_CURSOR,
 });
 
-const refreshInbox = () => queryClient.invalidateQueries(inboxQuery);
+export const refreshInbox = () => queryClient.invalidateQueries(inboxQuery);
 
 export const useInbox = () => useInfiniteQuery(inboxQuery);
 

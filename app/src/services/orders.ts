@@ -1,13 +1,16 @@
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import type {OrderStatus} from '@supply/contract/order-states';
 import {
   approveOrder,
   cancelOrder,
+  type Collector,
   getOrder,
   listApprovals,
   listOrders,
   type Order,
   type OrderFilters,
   rejectOrder,
+  setCollector,
 } from '@supply/contract/orders';
 import {call} from './api';
 import {BY_CURSOR} from './paging';
@@ -33,6 +36,14 @@ const recentOrdersQuery = savedQuery(['orders', 'recent'], async signal => {
 
 export const useRecentOrders = () => useQuery(recentOrdersQuery);
 
+const openPickupsQuery = savedQuery(['orders', 'open-pickups'], async signal => {
+  const status: OrderStatus[] = ['pending_approval', 'submitted', 'ready_for_pickup'];
+  return (await call(listOrders, {query: {fulfillment: 'pickup', status}}, signal)).items;
+});
+
+/** Saved apart from the recent orders, so that a pass opens offline however many orders came after it. */
+export const useOpenPickups = () => useQuery(openPickupsQuery);
+
 export const useOrders = (filters: OrderFilters) =>
   useInfiniteQuery({
     queryKey: ['orders', 'list', filters],
@@ -42,12 +53,11 @@ export const useOrders = (filters: OrderFilters) =>
   });
 
 export function useOrder(id: string) {
-  const recent = useRecentOrders();
+  const saved = [...(useOpenPickups().data ?? []), ...(useRecentOrders().data ?? [])];
   return useQuery({
     queryKey: orderKey(id),
     queryFn: ({signal}) => call(getOrder, {params: {id}}, signal),
-    initialData: () => recent.data?.find(order => order.id === id),
-    initialDataUpdatedAt: recent.dataUpdatedAt,
+    initialData: () => saved.find(order => order.id === id),
     staleTime: 0,
   });
 }
@@ -74,3 +84,6 @@ export const useReject = (id: string) =>
 
 export const useCancel = (id: string) =>
   useMutation({mutationFn: () => call(cancelOrder, {params: {id}}), ...ON_OUTCOME});
+
+export const changeCollector = async (id: string, collector: Collector | null) =>
+  orderChanged(await call(setCollector, {params: {id}, body: {collector}}));

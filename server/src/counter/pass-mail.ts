@@ -1,5 +1,6 @@
 import {renderSVG} from 'uqr';
 import {formatPlace} from '@supply/contract/profile';
+import {hoursInWords} from '@supply/contract/store-hours';
 import {loadOrder} from '../orders/order-view';
 import type {OrderRow} from '../orders/tables';
 import type {Context} from '../platform/context';
@@ -21,7 +22,9 @@ export async function passOf({db}: Context, order: OrderRow) {
   const code = order.pickupCode ?? '';
   const body = [
     `Pickup code: ${code}\nSay it at the counter, or show the attached picture.`,
-    [order.place.label, formatPlace(order.place), store.phone].filter(Boolean).join('\n'),
+    [order.place.label, formatPlace(order.place), hoursInWords(store.week), store.phone]
+      .filter(Boolean)
+      .join('\n'),
     lines.map(line => `${line.qty} × ${line.name}`).join('\n'),
   ].join('\n\n');
   return {body, attachments: [await qrPicture(code)], buyerName: userName};

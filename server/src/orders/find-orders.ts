@@ -66,6 +66,9 @@ export function findOrders({db, now}: Context, caller: Caller, filters: OrderFil
     costCenter && sql<boolean>`orders.cost_center = ${costCenter}`,
     noCostCenter && sql<boolean>`orders.cost_center is null`,
     category && hasLine(sql`category_path[1] = ${category}`),
+    filters.fulfillment && sql<boolean>`orders.fulfillment = ${filters.fulfillment}`,
+    filters.taxed && sql<boolean>`orders.tax_cents > 0`,
+    filters.discounted && hasLine(sql`unit_price_cents <> list_price_cents`),
     sku && hasLine(sql`sku = ${sku}`),
   ].filter(condition => !!condition);
   return pageOfOrders(

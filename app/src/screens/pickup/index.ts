@@ -1,6 +1,7 @@
 import type {Screens} from '../../navigation/params';
 import type {PickupParams} from './params';
+import {PickupPassScreen} from './PickupPassScreen';
 
 export const pickupScreens: Screens<PickupParams> = {
-  PickupPass: {title: 'PickupPass', component: () => null},
+  PickupPass: {title: 'Pickup pass', component: PickupPassScreen},
 };
