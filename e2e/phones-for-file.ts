@@ -5,8 +5,11 @@ import {launchBrowser, openPhone} from './browser';
 export async function phonesForFile(program, browserArgs?) {
   const browser = await launchBrowser(browserArgs);
   const phones = [];
-  afterEach(async () => {
+  afterEach(async ({task}) => {
     const used = phones.splice(0);
+    for (const {page} of task.result.state === 'fail' ? used : []) {
+      console.log(`At ${page.url()}:\n${await page.locator('body').innerText()}`);
+    }
     await Promise.all(used.map(phone => phone.context.close()));
     expect(used.flatMap(phone => phone.problems)).toEqual([]);
   });

@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#4F46E5" />
     <title>Supply</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/app/favicon.svg" />
     <style>
       html,
       body,

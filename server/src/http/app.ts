@@ -1,6 +1,6 @@
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
-import Fastify, {type FastifyInstance} from 'fastify';
+import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -11,6 +11,8 @@ import type {Endpoint} from '../platform/endpoint';
 import {notFound} from '../platform/errors';
 import type {Settings} from '../platform/settings';
 import {replyWithError} from './error-replies';
+import {addGuards} from './guards';
+import {loggerOptions, logRequests} from './logging';
 import {mountEndpoints} from './mount';
 import {serveWebApp} from './web-app';
 
@@ -18,7 +20,8 @@ const MAX_JSON_BYTES = 256 * 1024;
 
 export const createApp = (settings: Settings) =>
   Fastify({
-    logger: {level: settings.logLevel},
+    logger: loggerOptions(settings.logLevel),
+    logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_JSON_BYTES,
     routerOptions: {maxParamLength: 600},
@@ -34,6 +37,8 @@ export async function addRoutes(app: FastifyInstance, ctx: Context, endpoints: E
   app.addContentTypeParser(['text/csv', 'application/octet-stream'], (_request, _stream, next) =>
     next(null),
   );
+  logRequests(app);
+  await addGuards(app, ctx.settings);
   await app.register(cookie);
   await app.register(swagger, {
     openapi: {

@@ -7,6 +7,7 @@ import type {Context} from '../platform/context';
 import {ApiError, conflict, invalid} from '../platform/errors';
 import {hashOf} from '../platform/secrets';
 import {inTransaction} from '../platform/transaction';
+import {creditPrinters} from '../printers/picks';
 import {moveStock, WAREHOUSE} from '../stock/stock';
 import {loadOrder} from './order-view';
 import {priceRequest} from './quote';
@@ -128,6 +129,7 @@ async function placeOrder(
       })),
     )
     .execute();
+  await creditPrinters(db, order);
   await removeOrdered(tx, caller.id, quote.lines);
   await recordStatus(tx, order, 'submit', {by: caller});
   // Last, because other buyers wait on these rows until the commit.

@@ -15,6 +15,7 @@ export interface Settings {
   /** Addresses of the reverse proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string;
   logLevel: string;
+  requestsPerMinute?: number;
 }
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
@@ -57,6 +58,7 @@ const serveVariables = operatorVariables
     PUBLIC_URL: z.url({protocol: /^https?$/, error: 'must be an http or https address'}).optional(),
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
     TRUST_PROXY: z.string().optional(),
+    REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().positive().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .superRefine((variables, context) => {
@@ -95,6 +97,7 @@ export function readSettings(env = process.env): Settings {
     mailFrom: variables.MAIL_FROM ?? LOCAL_MAIL_FROM,
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
+    requestsPerMinute: variables.REQUESTS_PER_MINUTE,
   };
 }
 

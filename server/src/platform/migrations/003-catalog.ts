@@ -20,6 +20,7 @@ create table products (
   pack_count int,
   original boolean
 );
+create index on products (regexp_replace(lower(sku), '[[:space:][:punct:]]', '', 'g'));
 
 create table product_barcodes (
   gtin text not null,

@@ -1,0 +1,20 @@
+import type {FastifyError, FastifyInstance} from 'fastify';
+
+export const loggerOptions = (level: string) => ({
+  level,
+  serializers: {
+    // Database and mail errors carry the values that they were handling, which may be secret.
+    err: ({name, message, code, stack = ''}: FastifyError) => ({type: name, message, code, stack}),
+  },
+});
+
+/** One line a request. It names the route, not the address, so that nothing a user typed is logged. */
+export function logRequests(app: FastifyInstance) {
+  app.addHook('onResponse', ({log, method, routeOptions, ip}, {statusCode, elapsedTime}, next) => {
+    log.info(
+      {method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), ip},
+      'Request',
+    );
+    next();
+  });
+}
