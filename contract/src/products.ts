@@ -25,7 +25,13 @@ export const product = z.object({
 });
 export type Product = z.infer<typeof product>;
 
-export const productDetail = product.extend({description: z.string().nullable()});
+export const productDetail = product.extend({
+  description: z.string().nullable(),
+  /** How many the warehouse can ship, up to the most that one line may order. */
+  shippableQty: z.int(),
+  /** For a discontinued product: the one on sale that took its place. */
+  replacement: product.nullable(),
+});
 export type ProductDetail = z.infer<typeof productDetail>;
 
 export const CATEGORY_SEPARATOR = ' > ';

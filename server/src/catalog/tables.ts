@@ -1,3 +1,4 @@
+import type {Generated} from 'kysely';
 import type {SupplyType} from '@supply/contract/products';
 
 declare module '../platform/database/db' {
@@ -25,6 +26,9 @@ declare module '../platform/database/db' {
     };
     productBarcodes: {gtin: string; sku: string};
     contractPrices: {companyId: string; sku: string; priceCents: number};
+    /** What each company has bought. Triggers write this table and the next. */
+    purchases: {companyId: string; sku: string; position: Generated<number>};
+    searchVersions: {part: string; version: number};
     taxRates: {region: string; ratePpm: number};
   }
 }

@@ -1,0 +1,54 @@
+/** A word's tag: where a product has it, and above these bits its place in the name, from 1. */
+export const IN = {
+  name: 1,
+  /** It ends a phrase of the name: "pad" in "mouse pad, black". */
+  head: 2,
+  /** After "for" or "with", or as a piece of a longer word. */
+  aside: 4,
+  brand: 8,
+  category: 16,
+  description: 32,
+  /** The name or the description has it more than once. */
+  repeated: 64,
+  /** A description of a few words, which says what the product is. */
+  summary: 128,
+};
+const PLACE_SHIFT = 8;
+const FIELDS = (1 << PLACE_SHIFT) - 1;
+const MAX_PLACE = 30;
+
+export const placeTag = (index: number) => (index < MAX_PLACE ? (index + 1) << PLACE_SHIFT : 0);
+
+/** One bit for each place in a name, so that several places fit in a number. */
+export const placeBitOf = (tag: number) => (1 << (tag >> PLACE_SHIFT)) >> 1;
+
+export const mergeWordTags = (first: number, second: number) =>
+  first |
+  (first > FIELDS ? second & FIELDS : second) |
+  (first & second & (IN.name | IN.description) ? IN.repeated : 0);
+
+/** The best field decides, and each other sign that the product is about the word adds a share. */
+function weigh(fields: number) {
+  const has = (field: number, weight: number) => (fields & field ? weight : 0);
+  const best = Math.max(
+    has(IN.brand, 1.1),
+    has(IN.name, 1),
+    has(IN.aside, 0.5),
+    has(IN.description, 0.4),
+    has(IN.category, 0.15),
+  );
+  const confirmations =
+    has(IN.head, 0.15) +
+    has(IN.repeated, 0.4) +
+    has(IN.category, 0.15) +
+    has(IN.description, 0.25) +
+    has(IN.summary, 0.15);
+  return best * (1 + confirmations);
+}
+
+const WEIGHTS = Float32Array.from({length: FIELDS + 1}, (_unused, fields) => weigh(fields));
+
+export const weightOf = (tag: number) => WEIGHTS[tag & FIELDS]!;
+
+/** A code's tag. The higher one wins, within a product and between products. */
+export const CODE = {mentioned: 1, inName: 2, partNumber: 3, barcode: 4, sku: 5};

@@ -1,0 +1,123 @@
+/** Typed arrays keep an index of millions of entries small and out of the garbage collector's way. */
+class IntList {
+  values = new Int32Array(1024);
+  length = 0;
+
+  push(value: number) {
+    if (this.length === this.values.length) {
+      const grown = new Int32Array(this.length * 2);
+      grown.set(this.values);
+      this.values = grown;
+    }
+    this.values[this.length++] = value;
+  }
+}
+
+/** Terms in alphabetical order, each with the products that have it and a tag saying how. */
+export class TermTable {
+  constructor(
+    private readonly text: string,
+    private readonly textStarts: Int32Array,
+    private readonly starts: Int32Array,
+    private readonly docs: Int32Array,
+    private readonly tags: Uint16Array,
+  ) {}
+
+  get size() {
+    return this.starts.length - 1;
+  }
+
+  termAt(id: number) {
+    return this.text.slice(this.textStarts[id], this.textStarts[id + 1]);
+  }
+
+  private firstFrom(term: string) {
+    let [low, high] = [0, this.size];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.termAt(middle) < term) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+
+  exactly(term: string): TermRange {
+    const from = this.firstFrom(term);
+    return {from, to: from < this.size && this.termAt(from) === term ? from + 1 : from};
+  }
+
+  startingWith(prefix: string): TermRange {
+    return {from: this.firstFrom(prefix), to: this.firstFrom(`${prefix}\uffff`)};
+  }
+
+  count({from, to}: TermRange) {
+    return this.starts[to]! - this.starts[from]!;
+  }
+
+  each({from, to}: TermRange, visit: (doc: number, tag: number) => void) {
+    for (let at = this.starts[from]!, end = this.starts[to]!; at < end; at++) {
+      visit(this.docs[at]!, this.tags[at]!);
+    }
+  }
+}
+
+export interface TermRange {
+  from: number;
+  to: number;
+}
+
+/** Takes products in order. A term that one product has twice is kept once, with its tags merged. */
+export class TermTableBuilder {
+  private readonly ids = new Map<string, number>();
+  private readonly latest = new IntList();
+  private readonly counts = new IntList();
+  private readonly terms = new IntList();
+  private readonly docs = new IntList();
+  private readonly tags = new IntList();
+
+  constructor(private readonly merge: (first: number, second: number) => number) {}
+
+  add(term: string, doc: number, tag: number) {
+    let id = this.ids.get(term);
+    if (id === undefined) {
+      id = this.ids.size;
+      this.ids.set(term, id);
+      this.latest.push(-1);
+      this.counts.push(0);
+    }
+    const latest = this.latest.values[id]!;
+    if (latest >= 0 && this.docs.values[latest] === doc) {
+      this.tags.values[latest] = this.merge(this.tags.values[latest]!, tag);
+      return;
+    }
+    this.latest.values[id] = this.docs.length;
+    this.counts.values[id]!++;
+    this.terms.push(id);
+    this.docs.push(doc);
+    this.tags.push(tag);
+  }
+
+  finish() {
+    const sorted = [...this.ids.keys()].sort();
+    const textStarts = new Int32Array(sorted.length + 1);
+    const starts = new Int32Array(sorted.length + 1);
+    const nextFree = new Int32Array(sorted.length);
+    sorted.forEach((term, place) => {
+      const id = this.ids.get(term)!;
+      nextFree[id] = starts[place]!;
+      starts[place + 1] = starts[place]! + this.counts.values[id]!;
+      textStarts[place + 1] = textStarts[place]! + term.length;
+    });
+    const docs = new Int32Array(this.docs.length);
+    const tags = new Uint16Array(this.docs.length);
+    for (let entry = 0; entry < docs.length; entry++) {
+      const at = nextFree[this.terms.values[entry]!]!++;
+      docs[at] = this.docs.values[entry]!;
+      tags[at] = this.tags.values[entry]!;
+    }
+    return new TermTable(sorted.join(''), textStarts, starts, docs, tags);
+  }
+}
