@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
+import {extname} from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance, FastifyReply} from 'fastify';
-import {notFound} from '../platform/errors';
 import {packagePath} from '../platform/package-root';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
@@ -24,7 +24,7 @@ export async function serveWebApp(app: FastifyInstance) {
   }
   await app.register(fastifyStatic, {
     root,
-    prefix: '/app/',
+    serve: false,
     preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
@@ -39,13 +39,7 @@ export async function serveWebApp(app: FastifyInstance) {
   }
   app.get('/counter/', UNLISTED, (_request, reply) => sendPage(reply));
   // Screens have addresses of their own, which all open the one page.
-  await app.register(
-    async scope =>
-      scope.setNotFoundHandler((request, reply) =>
-        /\.\w+$/.test(request.url.split('?')[0] ?? '')
-          ? Promise.reject(notFound('File'))
-          : sendPage(reply),
-      ),
-    {prefix: '/app'},
+  app.get<{Params: {'*': string}}>('/app/*', UNLISTED, ({params}, reply) =>
+    extname(params['*']) ? reply.sendFile(params['*']) : sendPage(reply),
   );
 }
