@@ -18,7 +18,11 @@ module.exports = {
   preset: '@react-native/jest-preset',
   globalSetup: './tests/support/start-server.js',
   globalTeardown: './tests/support/stop-server.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', './tests/support/native-mocks.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './tests/support/native-mocks.js',
+    './tests/support/store-mocks.js',
+  ],
   testMatch: ['**/*.test.{ts,tsx}'],
 
   transform: {'\\.m?[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},

@@ -86,10 +86,10 @@ export const hoursInWords = (week: StoreSchedule['week']) =>
     .map(({days, hours}) => `${days} ${hours}`)
     .join(', ');
 
-/** "Today 10:00 AM – 9:30 PM" or "Closed today", by the store's own calendar. */
+/** "Open 10:00 AM – 9:30 PM today" or "Closed today", by the store's own calendar. */
 export function hoursToday(store: StoreSchedule, now: Date | string) {
   const span = spanOn(store, wallClock(now, store.timeZone));
-  return span ? `Today ${formatSpan(span)}` : 'Closed today';
+  return span ? `Open ${formatSpan(span)} today` : 'Closed today';
 }
 
 /** In the store's time: "today 3:10 PM", "tomorrow 11:00 AM", "Fri 11:00 AM", "Mar 14, 12:00 PM". */

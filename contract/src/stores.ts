@@ -73,8 +73,6 @@ const storeAvailability = z.object({
 });
 export type StoreAvailability = z.infer<typeof storeAvailability>;
 
-export const hasEverything = (each: StoreAvailability) => each.lacks.every(units => units === 0);
-
 export const checkAvailability = route({
   method: 'POST',
   path: '/stores/availability',

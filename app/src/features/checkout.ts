@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {OrderRequest} from '@supply/contract/checkout';
+import type {OrderRequest, WantedLine} from '@supply/contract/checkout';
 import type {Order, Payment} from '@supply/contract/orders';
 
 /** What the buyer has chosen or typed. A field that is absent follows their defaults. */
@@ -8,6 +8,9 @@ export interface CheckoutDraft {
   poNumber?: string;
   costCenter?: string | null;
   payment?: Payment;
+  collector?: OrderRequest['collector'];
+  /** The most of each line to order at a store that lacks the rest, which stays in the cart. */
+  part?: {storeId: string | null; limits: WantedLine[]};
 }
 
 export interface Submission {

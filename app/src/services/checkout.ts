@@ -1,11 +1,13 @@
-import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {v4 as uuid} from 'uuid';
 import {
   getQuote,
   type OrderRequest,
+  type Quote,
   type QuoteRequest,
   submitOrder,
 } from '@supply/contract/checkout';
+import {SECOND} from '@supply/contract/time';
 import {orderPlaced, submissionRefused, submissionStarted} from '../features/checkout';
 import {persistor, store, useAppSelector} from '../features/store';
 import {syncNow} from '../sync/sync';
@@ -17,11 +19,15 @@ import {queryClient} from './query-client';
 /** Waits for the queue to drain, so that what is quoted is the cart that the server holds. */
 export function useQuote(request: QuoteRequest, enabled = true) {
   const isSynced = useAppSelector(state => state.queue.length === 0);
-  const query = useQuery({
-    queryKey: ['quote', request],
+  const place = request.storeId ?? 'warehouse';
+  const query = useQuery<Quote>({
+    queryKey: ['quote', place, request],
     queryFn: ({signal}) => call(getQuote, {body: request}, signal),
     enabled: enabled && isSynced && request.lines.length > 0,
-    placeholderData: keepPreviousData,
+    // Another place's shortages and promise must not show under this one's name.
+    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === place ? last : undefined),
+    // A pickup promise moves with the clock.
+    refetchInterval: request.fulfillment === 'pickup' && 30 * SECOND,
     staleTime: 0,
   });
   return {query, isCurrent: isSynced && query.isSuccess && !query.isPlaceholderData};

@@ -1,5 +1,29 @@
 import type {Product} from '@supply/contract/products';
+import {useIsOnline} from '../../context/connectivity';
+import {selectCart} from '../../features/cart';
+import {useAppSelector} from '../../features/store';
+import {useQtyInCart} from '../../services/cart';
+import {useMyStore, useMyStoreStock} from '../../services/stores';
+import {Chip} from '../Chip';
+import {PromiseChip} from './PromiseChip';
 
-export function PickupChip(_props: {product: Product}) {
-  return null;
+/** My store's promise for a product. Offline it says nothing, since a promise does not keep. */
+export function PickupChip({product}: {product: Product}) {
+  const store = useMyStore();
+  const stock = useMyStoreStock(product.sku).data;
+  const isOnline = useIsOnline();
+  const isPickup = useAppSelector(state => selectCart(state).fulfillment === 'pickup');
+  const wanted = Math.max(useQtyInCart(product.sku), 1);
+  if (!store || !stock?.readyBy || !isOnline || product.discontinued) {
+    return null;
+  }
+  if (stock.qty >= wanted) {
+    return <PromiseChip {...stock} timeZone={store.timeZone} />;
+  }
+  return isPickup ? (
+    <Chip
+      icon="storefront-outline"
+      label={stock.qty > 0 ? `Only ${stock.qty} at my store` : 'Not at my store'}
+    />
+  ) : null;
 }

@@ -6,10 +6,13 @@ import {ListScreen} from '../../components/ListScreen';
 import {Totals} from '../../components/order/Totals';
 import {SyncFailure} from '../../components/SyncFailure';
 import {useIsOnline} from '../../context/connectivity';
+import {draftChanged} from '../../features/checkout';
+import {useAppDispatch} from '../../features/store';
 import {useAppNavigation} from '../../navigation/use-app-navigation';
-import {isRefusal} from '../../services/api-error';
+import {fieldErrorsOf, isRefusal} from '../../services/api-error';
 import {syncNow} from '../../sync/sync';
 import {CartLineCard} from './components/CartLineCard';
+import {Fulfillment} from './components/Fulfillment';
 import {Shortages} from './components/Shortages';
 import {Unconfirmed} from './components/Unconfirmed';
 import {useCartQuote} from './use-cart-quote';
@@ -18,22 +21,35 @@ import {usePlaceOrder} from './use-place-order';
 export function CartScreen() {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const {cart, quote, query} = useCartQuote();
+  const dispatch = useAppDispatch();
+  const quoted = useCartQuote();
+  const {cart, isPickup, quote, query} = quoted;
   const {place, error} = usePlaceOrder();
   const hasLines = cart.lines.length > 0;
   const subtotalCents = quote?.subtotalCents ?? subtotalOf(cart.lines);
+  const cannotPickUp =
+    isPickup &&
+    (!cart.storeId || !!query.data?.unavailable.length || !!fieldErrorsOf(query.error).storeId);
+  const obstacle = !isOnline
+    ? 'Checkout needs a connection'
+    : cannotPickUp && 'Pickup is not available';
+  const checkOut = () => {
+    dispatch(draftChanged({part: undefined}));
+    navigation.navigate('Checkout');
+  };
   return (
     <ListScreen
       items={cart.lines}
       keyOf={line => line.sku}
       renderItem={line => <CartLineCard product={line.product} qty={line.qty} />}
-      onRefresh={syncNow}
+      onRefresh={() => Promise.all([syncNow(), hasLines && query.refetch()])}
       before={
         <>
           <Unconfirmed place={place} />
           {isRefusal(error) && <RetryBanner error={error} />}
           <SyncFailure />
-          {hasLines && <Shortages unavailable={query.data?.unavailable ?? []} />}
+          {hasLines && <Fulfillment quoted={quoted} />}
+          {hasLines && <Shortages quoted={quoted} />}
         </>
       }
       after={hasLines && <Totals subtotalCents={subtotalCents} taxCents={quote?.taxCents} />}
@@ -48,13 +64,9 @@ export function CartScreen() {
       footer={
         hasLines && (
           <Button
-            title={
-              isOnline
-                ? `Checkout · ${formatCents(quote?.totalCents ?? subtotalCents)}`
-                : 'Checkout needs a connection'
-            }
-            disabled={!isOnline}
-            onPress={() => navigation.navigate('Checkout')}
+            title={obstacle || `Checkout · ${formatCents(quote?.totalCents ?? subtotalCents)}`}
+            disabled={!!obstacle}
+            onPress={checkOut}
           />
         )
       }

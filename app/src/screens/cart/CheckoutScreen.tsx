@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {Quote} from '@supply/contract/checkout';
 import {formatCents} from '@supply/contract/money';
 import type {Profile} from '@supply/contract/profile';
-import {Banner, RetryBanner} from '../../components/Banner';
+import {RetryBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
@@ -19,6 +19,8 @@ import {codeOf, fieldErrorsOf, isRefusal} from '../../services/api-error';
 import {useProfile} from '../../services/profile';
 import {changesSince, type Seen} from './changes';
 import {Billing} from './components/Billing';
+import {Notes} from './components/Notes';
+import {PickupAt} from './components/PickupAt';
 import {ShipTo} from './components/ShipTo';
 import {Shortages} from './components/Shortages';
 import {Unconfirmed} from './components/Unconfirmed';
@@ -29,12 +31,14 @@ import {usePlaceOrder} from './use-place-order';
 function CheckoutForm({profile}: {profile: Profile}) {
   const isOnline = useIsOnline();
   const isUnconfirmed = useAppSelector(state => state.checkout.unconfirmed !== null);
-  const {cart, shipTo, request, query, quote} = useCartQuote();
+  const collector = useAppSelector(state => state.checkout.draft.collector);
+  const quoted = useCartQuote({allowPart: true});
+  const {cart, isPickup, shipTo, request, leftInCart, query, quote} = quoted;
   const {values, poProblem} = useBilling(profile);
   const {place, error, isPending} = usePlaceOrder();
   const [seen, setSeen] = useState<Seen>({lines: cart.lines});
 
-  if (cart.lines.length === 0 && !isUnconfirmed) {
+  if (request.lines.length === 0 && !isUnconfirmed) {
     return (
       <Screen>
         <EmptyState
@@ -58,7 +62,9 @@ function CheckoutForm({profile}: {profile: Profile}) {
   const submit = (shown: Quote) => {
     setSeen(shown);
     const lines = shown.lines.map(({sku, qty, unitPriceCents}) => ({sku, qty, unitPriceCents}));
-    place({...request, ...values, lines, totalCents: shown.totalCents, cartVersion: cart.version});
+    const {totalCents, readyBy} = shown;
+    const pickup = isPickup && {readyBy, collector};
+    place({...request, ...values, ...pickup, lines, totalCents, cartVersion: cart.version});
   };
 
   return (
@@ -87,17 +93,20 @@ function CheckoutForm({profile}: {profile: Profile}) {
         </>
       }>
       <SyncFailure />
-      {changes.length > 0 && (
-        <Banner tone="warning" title="Prices have changed">
-          {changes.map(change => (
-            <Text key={change} variant="small">
-              {change}
-            </Text>
-          ))}
-        </Banner>
+      <Notes tone="warning" title="Prices have changed" lines={changes} />
+      {isPickup ? (
+        <Section title="Pick up at">
+          <PickupAt quoted={quoted} />
+        </Section>
+      ) : (
+        <ShipTo addresses={profile.addresses} chosen={shipTo} error={errors.shipToId} />
       )}
-      <Shortages unavailable={quote?.unavailable ?? []} />
-      <ShipTo addresses={profile.addresses} chosen={shipTo} error={errors.shipToId} />
+      <Shortages quoted={quoted} />
+      <Notes
+        tone="brand"
+        title="Stays in your cart"
+        lines={leftInCart.map(({name, left}) => `${left} × ${name}`)}
+      />
       <Billing profile={profile} errors={errors} />
       <Section title="Items">
         <Loaded query={query} skeleton={<Skeleton rows={1} />}>

@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
+import {PickupProgress} from '../../components/order/PickupProgress';
 import {StatusChip} from '../../components/order/StatusChip';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
@@ -30,6 +31,7 @@ export function ConfirmationScreen({route: {params}}: ScreenProps<'Confirmation'
       <Loaded query={query}>
         {order => {
           const waits = order.status === 'pending_approval';
+          const isPickup = order.fulfillment === 'pickup';
           return (
             <>
               <EmptyState
@@ -39,7 +41,9 @@ export function ConfirmationScreen({route: {params}}: ScreenProps<'Confirmation'
                 message={
                   waits
                     ? `It needs approval from ${order.approverName}. We will tell you the decision.`
-                    : 'Thank you. We will tell you as it moves along.'
+                    : isPickup
+                      ? 'Thank you. We will tell you when it is at the counter.'
+                      : 'Thank you. We will tell you as it moves along.'
                 }>
                 <View className="mt-1">
                   <StatusChip status={order.status} />
@@ -47,7 +51,7 @@ export function ConfirmationScreen({route: {params}}: ScreenProps<'Confirmation'
               </EmptyState>
               <RowGroup>
                 <Row
-                  icon="location-outline"
+                  icon={isPickup ? 'storefront-outline' : 'location-outline'}
                   title={order.place.label}
                   detail={formatPlace(order.place)}
                 />
@@ -57,6 +61,7 @@ export function ConfirmationScreen({route: {params}}: ScreenProps<'Confirmation'
                   detail="Total with estimated tax"
                 />
               </RowGroup>
+              <PickupProgress order={order} />
             </>
           );
         }}

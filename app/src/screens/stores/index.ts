@@ -1,6 +1,7 @@
 import type {Screens} from '../../navigation/params';
 import type {StoreParams} from './params';
+import {StorePickerScreen} from './StorePickerScreen';
 
 export const storeScreens: Screens<StoreParams> = {
-  StorePicker: {title: 'StorePicker', component: () => null},
+  StorePicker: {title: 'Choose a store', component: StorePickerScreen},
 };

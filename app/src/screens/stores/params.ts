@@ -1,1 +1,2 @@
-export type StoreParams = {StorePicker: undefined};
+/** Given a product, the picker checks that instead of the cart. */
+export type StoreParams = {StorePicker: {sku: string; name: string} | undefined};

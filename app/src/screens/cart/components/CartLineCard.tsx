@@ -21,6 +21,7 @@ export const CartLineCard = memo(({product, qty}: {product: Product; qty: number
   return (
     <SwipeRow onRemove={() => change(0)}>
       <ProductCard
+        inCart
         product={product}
         price={
           <Text variant="small" tone="quiet" className="shrink">

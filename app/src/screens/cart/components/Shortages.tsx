@@ -1,7 +1,12 @@
 import type {UnavailableLine} from '@supply/contract/checkout';
 import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
-import {setCartQty, useCart} from '../../../services/cart';
+import {setCartQty, setFulfillment} from '../../../services/cart';
+import {useQuote} from '../../../services/checkout';
+import {useMyStore} from '../../../services/stores';
+import type {CartQuote} from '../use-cart-quote';
+import {MissingAtStore} from './MissingAtStore';
 
 function describe({name, qty, availableQty, reason}: UnavailableLine) {
   if (reason !== 'short') {
@@ -12,14 +17,36 @@ function describe({name, qty, availableQty, reason}: UnavailableLine) {
     : `${name}: out of stock`;
 }
 
-export function Shortages({unavailable}: {unavailable: UnavailableLine[]}) {
-  const {lines} = useCart();
+/** Offered when my store has what the warehouse lacks. */
+function PickUpInstead({lines}: Pick<CartQuote['request'], 'lines'>) {
+  const store = useMyStore();
+  const {query, isCurrent} = useQuote({lines, fulfillment: 'pickup', storeId: store?.id}, !!store);
+  return store && isCurrent && query.data?.unavailable.length === 0 ? (
+    <Button
+      small
+      className="mt-1 self-start"
+      icon="storefront-outline"
+      title={`Pick it all up at ${store.name}`}
+      onPress={() => setFulfillment('pickup')}
+    />
+  ) : null;
+}
+
+export function Shortages({quoted}: {quoted: CartQuote}) {
+  const {cart, isPickup, request, query} = quoted;
+  const unavailable = query.data?.unavailable ?? [];
   if (unavailable.length === 0) {
     return null;
   }
+  // No store can help with an item that is no longer sold, so those are dealt with first.
+  const gone = unavailable.filter(line => line.reason !== 'short');
+  if (isPickup && gone.length === 0) {
+    return <MissingAtStore quoted={quoted} missing={unavailable} />;
+  }
+  const listed = isPickup ? gone : unavailable;
   const keepAvailable = () =>
-    lines.forEach(({sku, product}) => {
-      const short = unavailable.find(line => line.sku === sku);
+    cart.lines.forEach(({sku, product}) => {
+      const short = listed.find(line => line.sku === sku);
       if (short) {
         setCartQty(product, short.availableQty);
       }
@@ -29,11 +56,12 @@ export function Shortages({unavailable}: {unavailable: UnavailableLine[]}) {
       tone="warning"
       title="Some items are not available"
       action={{title: 'Keep what is available', onPress: keepAvailable}}>
-      {unavailable.map(line => (
+      {listed.map(line => (
         <Text key={line.sku} variant="small">
           {describe(line)}
         </Text>
       ))}
+      {gone.length === 0 && <PickUpInstead lines={request.lines} />}
     </Banner>
   );
 }

@@ -1,0 +1,87 @@
+import 'leaflet/dist/leaflet.css';
+import * as L from 'leaflet';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {createPortal} from 'react-dom';
+import {useScheme} from '../context/theme';
+import {type MapViewProps, type Pin, PIN_POINTS, PinMark} from './map-pin';
+import {type Bounds, MAX_ZOOM, MIN_ZOOM, TILE_AREAS} from './map-tiles';
+
+const TILE_FILTERS = {
+  light: '',
+  dark: 'invert(1) hue-rotate(180deg) brightness(1.5) contrast(0.85)',
+};
+const FILL = {position: 'absolute', inset: 0, background: 'none'} as const;
+
+const cornersOf = ([west, south, east, north]: Bounds) =>
+  L.latLngBounds([south, west], [north, east]);
+
+function createMap(element: HTMLElement) {
+  const map = L.map(element, {
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    zoomSnap: 0.5,
+    zoomControl: false,
+    attributionControl: false,
+    // Leaflet's animation ends on a timer, which throws once the map is gone.
+    zoomAnimation: false,
+  });
+  for (const {minZoom, maxZoom, bounds} of TILE_AREAS) {
+    L.tileLayer('/app/tiles/{z}/{x}/{y}.png', {
+      minZoom,
+      maxNativeZoom: maxZoom,
+      bounds: cornersOf(bounds),
+    }).addTo(map);
+  }
+  return map;
+}
+
+function Marker({map, pin, onPress}: {map: L.Map; pin: Pin; onPress: () => void}) {
+  const [holder] = useState(() => document.createElement('div'));
+  const press = useEffectEvent(onPress);
+  const {lat, lng, isSelected} = pin;
+  useEffect(() => {
+    const icon = L.divIcon({html: holder, className: '', iconSize: [PIN_POINTS, PIN_POINTS]});
+    const marker = L.marker([lat, lng], {icon, keyboard: false, zIndexOffset: isSelected ? 999 : 0})
+      .on('click', () => press())
+      .addTo(map);
+    return () => void marker.remove();
+  }, [map, holder, lat, lng, isSelected]);
+  return createPortal(<PinMark pin={pin} />, holder);
+}
+
+export default function Leaflet({frame, pins, onPressPin, onMoved}: MapViewProps) {
+  const element = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map>();
+  const scheme = useScheme();
+  const report = useEffectEvent((view: L.LatLngBounds) =>
+    onMoved([view.getWest(), view.getSouth(), view.getEast(), view.getNorth()]),
+  );
+
+  useEffect(() => {
+    const created = createMap(element.current as HTMLElement);
+    created.on('moveend', () => report(created.getBounds()));
+    // A tab that is out of sight has no size, so the window's own resizes are not enough.
+    const resizes = new ResizeObserver(() => created.invalidateSize());
+    resizes.observe(created.getContainer());
+    setMap(created);
+    return () => {
+      resizes.disconnect();
+      created.remove();
+    };
+  }, []);
+  useEffect(() => void map?.fitBounds(cornersOf(frame)), [map, frame]);
+  useEffect(
+    () => map?.getPane('tilePane')?.style.setProperty('filter', TILE_FILTERS[scheme]),
+    [map, scheme],
+  );
+
+  return (
+    <>
+      <div ref={element} role="group" aria-label="Map of stores" style={{...FILL, zIndex: 0}} />
+      {map &&
+        pins.map(pin => (
+          <Marker key={pin.id} map={map} pin={pin} onPress={() => onPressPin(pin.id)} />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {type FlatList, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {FilterChip} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
+import {Loaded} from '../../components/Loaded';
+import {Skeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import type {ScreenProps} from '../../navigation/params';
+import {setFulfillment} from '../../services/cart';
+import {type StoreOffer, useStoreOffers} from '../../services/store-offers';
+import {useMyStoreId} from '../../services/stores';
+import {LocationNotice} from './components/LocationNotice';
+import {OriginSearch} from './components/OriginSearch';
+import {StoreCard} from './components/StoreCard';
+import {StoreMap, STORES_IN_FRAME} from './components/StoreMap';
+import {useOrigin} from './use-origin';
+import {useWantedLines} from './use-wanted-lines';
+
+export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'>) {
+  const lines = useWantedLines(route.params);
+  const whereabouts = useOrigin();
+  const {origin} = whereabouts;
+  const query = useStoreOffers(lines, origin);
+  const myStoreId = useMyStoreId();
+  const list = useRef<FlatList<StoreOffer>>(null);
+  const [isStockedOnly, setIsStockedOnly] = useState(false);
+  const [selectedId, setSelectedId] = useState<string>();
+  /** A store tapped on the map heads the list, however far down it was. */
+  const [raisedId, setRaisedId] = useState<string>();
+
+  const originKey = `${origin?.lat},${origin?.lng}`;
+  // Only a search starts afresh: a position that arrives late must not undo a choice.
+  const searchKey = whereabouts.isSearch && originKey;
+  useEffect(() => {
+    setSelectedId(undefined);
+    setRaisedId(undefined);
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [searchKey]);
+
+  const offers = useMemo(
+    () => query.data?.filter(offer => offer.hasEverything || !isStockedOnly) ?? [],
+    [query.data, isStockedOnly],
+  );
+  const items = useMemo(
+    () => [...offers].sort((a, b) => Number(b.id === raisedId) - Number(a.id === raisedId)),
+    [offers, raisedId],
+  );
+  const selected =
+    offers.find(offer => offer.id === selectedId) ??
+    offers.slice(0, STORES_IN_FRAME).find(offer => offer.id === myStoreId) ??
+    offers[0];
+
+  const selectOnMap = (id: string) => {
+    setSelectedId(id);
+    setRaisedId(id);
+    list.current?.scrollToOffset({offset: 0});
+  };
+  const choose = ({id}: StoreOffer) => {
+    setFulfillment('pickup', id);
+    navigation.goBack();
+  };
+
+  return (
+    <ListScreen
+      listRef={list}
+      top={
+        <>
+          <OriginSearch {...whereabouts} />
+          {origin && query.data && (
+            <StoreMap key={originKey} {...{origin, offers, selected}} onSelect={selectOnMap} />
+          )}
+        </>
+      }
+      items={items}
+      keyOf={offer => offer.id}
+      renderItem={offer => (
+        <StoreCard
+          offer={offer}
+          lines={lines}
+          isSelected={offer === selected}
+          isMine={offer.id === myStoreId}
+          onSelect={setSelectedId}
+        />
+      )}
+      onRefresh={query.refetch}
+      before={
+        <>
+          {!whereabouts.isSearch && <LocationNotice status={whereabouts.positionStatus} />}
+          {origin && (
+            <View className="-my-1 flex-row items-center gap-2 pl-1">
+              <Text role="heading" variant="label" tone="quiet" className="flex-1">
+                Near {origin.label}
+              </Text>
+              {lines.length > 0 && (
+                <FilterChip
+                  label="Has everything"
+                  selected={isStockedOnly}
+                  onPress={() => setIsStockedOnly(!isStockedOnly)}
+                />
+              )}
+            </View>
+          )}
+          {origin ? <Loaded query={query} /> : whereabouts.isLoading && <Skeleton />}
+        </>
+      }
+      empty={
+        query.data && (
+          <EmptyState
+            icon="storefront-outline"
+            title={isStockedOnly ? 'No store has everything' : 'No stores offer pickup'}
+            message={
+              isStockedOnly
+                ? 'Choose a store and pick up what it has, or ship your order.'
+                : 'Ship your order instead.'
+            }
+          />
+        )
+      }
+      footer={
+        selected && (
+          <Button
+            icon="storefront-outline"
+            title={`Pick up at ${selected.name}`}
+            disabled={!selected.readyBy}
+            onPress={() => choose(selected)}
+          />
+        )
+      }
+    />
+  );
+}
