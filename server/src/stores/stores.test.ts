@@ -96,7 +96,7 @@ test('a discontinued product is for sale at no store, whatever is on the shelf',
 
 test('a retired store leaves the lists and promises nothing, but can be looked up', async () => {
   const id = await newStore(server);
-  await newStore(server, {store_id: id, remove: 'yes'});
+  await server.ctx.db.updateTable('stores').set({retired: true}).where('id', '=', id).execute();
   expect(idsOf(await buyer.get('/stores'))).not.toContain(id);
   expect(await availabilityAt(id, {'PEN-1': 1})).toBeUndefined();
   expect((await buyer.get(`/stores/${id}/stock?sku=PEN-1`)).readyBy).toBeNull();
