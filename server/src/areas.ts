@@ -4,6 +4,7 @@ import {authRoutes} from './auth/routes';
 import {backupRoutes} from './backup/routes';
 import {cartRoutes} from './carts/routes';
 import {catalogRoutes} from './catalog/routes';
+import {searchIndexJob} from './catalog/search/job';
 import {pickupDeadlineJob} from './counter/deadlines';
 import {counterRoutes} from './counter/routes';
 import {forgetJob} from './forget';
@@ -46,6 +47,7 @@ export const JOBS = [
   approvalDeadlineJob,
   pickupDeadlineJob,
   spendRollUpJob,
+  searchIndexJob,
   forgetJob,
   upkeepJob,
   mailJob,

@@ -1,0 +1,3 @@
+await import('./install.mjs');
+(await import('tsx/esm/api')).register();
+await import('../server/src/cli/main.ts');
