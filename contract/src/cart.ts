@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {cents, sku, storeId} from './fields';
+import {cents, idParams, sku, storeId} from './fields';
 import {MAX_CART_LINES, MAX_QTY} from './limits';
 import {product} from './products';
 import {route} from './route';
@@ -34,4 +34,13 @@ export const getCart = route({
   summary: "The caller's cart at today's prices",
   access: 'user',
   reply: cart,
+});
+
+export const getReorder = route({
+  method: 'GET',
+  path: '/orders/:id/reorder',
+  summary: "An order's lines with today's products and prices, discontinued ones included",
+  access: 'user',
+  params: idParams,
+  reply: z.object({lines: z.array(cartLine)}),
 });

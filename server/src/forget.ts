@@ -17,10 +17,12 @@ export const forgetJob: Job = {
     await db.deleteFrom('sessions').where('lastUsedAt', '<', idleSince).execute();
     await db.deleteFrom('refreshTokens').where('usedAt', '<', idleSince).execute();
     await db.deleteFrom('appliedEdits').where('appliedAt', '<', editsBefore).execute();
-    await db
-      .deleteFrom('cartLines')
-      .where('qty', '=', 0)
-      .where('writtenAt', '<', editsBefore)
-      .execute();
+    for (const lines of ['cartLines', 'listItems'] as const) {
+      await db
+        .deleteFrom(lines)
+        .where('qty', '=', 0)
+        .where('writtenAt', '<', editsBefore)
+        .execute();
+    }
   },
 };

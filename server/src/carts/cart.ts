@@ -1,11 +1,11 @@
 import {sql} from 'kysely';
-import type {Cart} from '@supply/contract/cart';
-import {productRows, toProduct} from '../catalog/products';
+import type {Cart, CartLine} from '@supply/contract/cart';
+import {type ProductRow, productRows, toProduct} from '../catalog/products';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 
-type CartHead = Omit<Cart, 'lines'>;
+export type CartHead = Omit<Cart, 'lines'>;
 
 /** Makes this user's other edits and submits wait until the transaction ends. */
 export const lockCart = (db: Db, userId: string): Promise<CartHead> =>
@@ -16,19 +16,15 @@ export const lockCart = (db: Db, userId: string): Promise<CartHead> =>
     .returning(['version', 'fulfillment', 'storeId'])
     .executeTakeFirstOrThrow();
 
-export const raiseVersion = (db: Db, userId: string) =>
-  db
-    .updateTable('carts')
-    .set({version: sql`version + 1`})
-    .where('userId', '=', userId);
+export const toCartLine = (row: ProductRow & {qty: number}): CartLine => ({
+  sku: row.sku,
+  qty: row.qty,
+  unitPriceCents: row.priceCents,
+  product: toProduct(row),
+});
 
 /** Call it with the cart locked, so that the version belongs to the lines. */
-export async function loadCart(db: Db, caller: Caller): Promise<Cart> {
-  const head = await db
-    .selectFrom('carts')
-    .select(['version', 'fulfillment', 'storeId'])
-    .where('userId', '=', caller.id)
-    .executeTakeFirstOrThrow();
+export async function loadCart(db: Db, caller: Caller, head: CartHead): Promise<Cart> {
   const rows = await productRows(db, caller.companyId)
     .innerJoin('cartLines', 'cartLines.sku', 'products.sku')
     .where('cartLines.userId', '=', caller.id)
@@ -36,13 +32,7 @@ export async function loadCart(db: Db, caller: Caller): Promise<Cart> {
     .select('cartLines.qty')
     .orderBy('cartLines.position')
     .execute();
-  const lines = rows.map(row => ({
-    sku: row.sku,
-    qty: row.qty,
-    unitPriceCents: row.priceCents,
-    product: toProduct(row),
-  }));
-  return {...head, lines};
+  return {...head, lines: rows.map(toCartLine)};
 }
 
 /** Takes what was ordered out of the cart and leaves the rest. */
@@ -52,7 +42,7 @@ export async function removeOrdered(
   lines: {sku: string; qty: number}[],
 ) {
   await sql`
-    with raised as (${raiseVersion(db, userId)})
+    with raised as (update carts set version = version + 1 where user_id = ${userId})
     update cart_lines
     set qty = greatest(cart_lines.qty - line.qty, 0), written_at = ${now()}, written_by = null
     from unnest(${lines.map(line => line.sku)}::text[], ${lines.map(line => line.qty)}::int[]) as line (sku, qty)

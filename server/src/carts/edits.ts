@@ -3,48 +3,34 @@ import {CART_FULL_MESSAGE} from '@supply/contract/cart';
 import type {ChangeOf} from '@supply/contract/edits';
 import {MAX_CART_LINES} from '@supply/contract/limits';
 import {conflict, found} from '../platform/errors';
-import {beats, type Editing} from '../sync/stamp';
-import {raiseVersion} from './cart';
+import {beats, type Editing, positionOf} from '../sync/stamp';
 
+/** Checks and writes in one statement, because this is the write that the server does most. */
 export async function setCartLine(
   {tx: {db}, caller, stamp}: Editing,
   {sku, qty}: ChangeOf<'cart.line'>,
 ) {
-  const mine = db.selectFrom('cartLines').where('userId', '=', caller.id);
-  const product = await db
-    .selectFrom('products')
-    .where('sku', '=', sku)
-    .select(['name', 'discontinued'])
-    .select(
-      mine
-        .where('qty', '>', 0)
-        .where('cartLines.sku', '<>', sku)
-        .select(eb => eb.fn.countAll<number>().as('count'))
-        .as('otherLines'),
+  const {rows} = await sql<{name: string; discontinued: boolean; isAllowed: boolean}>`
+    with product as (
+      select sku, name, discontinued, ${qty === 0} or not discontinued and (
+        select count(*) from cart_lines where user_id = ${caller.id} and qty > 0 and sku <> ${sku}
+      ) < ${MAX_CART_LINES} as is_allowed
+      from products where sku = ${sku}
+    ), written as (
+      insert into cart_lines (user_id, sku, qty, written_at, written_by)
+      select ${caller.id}, sku, ${qty}, ${stamp.writtenAt}, ${stamp.writtenBy} from product where is_allowed
+      on conflict (user_id, sku) do update
+      set qty = excluded.qty, written_at = excluded.written_at, written_by = excluded.written_by,
+        position = ${positionOf('cartLines')}
+      where ${beats(stamp, 'cartLines')}
     )
-    .executeTakeFirst();
-  const {name, discontinued, otherLines} = found(product, `Item ${sku}`);
-  if (qty > 0 && discontinued) {
-    throw conflict('discontinued', `${name} is discontinued.`);
+    select name, discontinued, is_allowed from product`.execute(db);
+  const {name, discontinued, isAllowed} = found(rows[0], `Item ${sku}`);
+  if (!isAllowed) {
+    throw discontinued
+      ? conflict('discontinued', `${name} is discontinued.`)
+      : conflict('cart_full', CART_FULL_MESSAGE);
   }
-  if (qty > 0 && (otherLines ?? 0) >= MAX_CART_LINES) {
-    throw conflict('cart_full', CART_FULL_MESSAGE);
-  }
-  await db
-    .with('raised', () => raiseVersion(db, caller.id))
-    .insertInto('cartLines')
-    .values({userId: caller.id, sku, qty, ...stamp})
-    .onConflict(line =>
-      line
-        .columns(['userId', 'sku'])
-        .doUpdateSet({
-          qty,
-          ...stamp,
-          position: sql`case when cart_lines.qty = 0 then excluded.position else cart_lines.position end`,
-        })
-        .where(beats(stamp, 'cartLines')),
-    )
-    .execute();
 }
 
 export async function setFulfillment(
@@ -57,8 +43,10 @@ export async function setFulfillment(
       'Store',
     );
   }
-  await raiseVersion(db, caller.id)
+  await db
+    .updateTable('carts')
     .set({fulfillment, storeId, ...stamp})
+    .where('userId', '=', caller.id)
     .where(beats(stamp, 'carts'))
     .execute();
 }

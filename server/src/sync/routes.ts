@@ -1,15 +1,19 @@
-import {syncEdits} from '@supply/contract/edits';
-import {loadCart, lockCart} from '../carts/cart';
+import {listIdsIn, syncEdits} from '@supply/contract/edits';
+import {loadCart} from '../carts/cart';
+import {loadLists} from '../lists/lists';
 import {endpoint} from '../platform/endpoint';
 import {inTransaction} from '../platform/transaction';
 import {applyEdits} from './apply-edits';
 
 export const syncRoutes = [
-  endpoint(syncEdits, ({ctx, caller, body}) =>
+  endpoint(syncEdits, ({ctx, caller, body: {edits, sentAt, allLists}}) =>
     inTransaction(ctx, async tx => {
-      await lockCart(tx.db, caller.id);
-      const refused = await applyEdits(tx, caller, body.edits, body.sentAt);
-      return {refused, cart: await loadCart(tx.db, caller)};
+      const {refused, cartHead} = await applyEdits(tx, caller, edits, sentAt);
+      return {
+        refused,
+        cart: await loadCart(tx.db, caller, cartHead),
+        lists: await loadLists(tx.db, caller, allLists ? undefined : listIdsIn(edits)),
+      };
     }),
   ),
 ];

@@ -22,3 +22,7 @@ export function beats({writtenAt, writtenBy}: Stamp, table: string) {
   const storedAt = sql.ref(`${table}.writtenAt`);
   return sql<boolean>`(${storedAt} is null or ${storedAt} <= ${writtenAt} or ${sql.ref(`${table}.writtenBy`)} = ${writtenBy})`;
 }
+
+/** In an upsert: a line keeps its place, and one that was removed comes back at the end. */
+export const positionOf = (table: string) =>
+  sql<number>`case when ${sql.ref(`${table}.qty`)} = 0 then excluded.position else ${sql.ref(`${table}.position`)} end`;
