@@ -4,8 +4,13 @@ import {id} from './fields';
 import {MAX_EDITS_PER_SYNC} from './limits';
 import {listChanges, shoppingList} from './lists';
 import {route} from './route';
+import {printerChanges} from './saved-printers';
 
-export const change = z.discriminatedUnion('kind', [...cartChanges, ...listChanges]);
+export const change = z.discriminatedUnion('kind', [
+  ...cartChanges,
+  ...listChanges,
+  ...printerChanges,
+]);
 export type Change = z.infer<typeof change>;
 export type ChangeOf<Kind extends Change['kind']> = Extract<Change, {kind: Kind}>;
 

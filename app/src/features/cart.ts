@@ -1,4 +1,5 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice, original} from '@reduxjs/toolkit';
+import {replaceEqualDeep} from '@tanstack/react-query';
 import type {Cart} from '@supply/contract/cart';
 import {orderPlaced} from './checkout';
 import {editsSynced, type QueuedEdit} from './queue';
@@ -12,10 +13,16 @@ export const cart = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(editsSynced, (_saved, {payload}) => payload.reply.cart)
+      // Unchanged lines keep their identity, so that their rows are not drawn again.
+      .addCase(editsSynced, (saved, {payload}) =>
+        replaceEqualDeep(original(saved), payload.reply.cart),
+      )
       .addCase(orderPlaced, (saved, {payload: {order, cartVersion}}) => {
         if (saved.version === cartVersion) {
-          saved.lines = saved.lines.filter(line => !order.lines.some(({sku}) => sku === line.sku));
+          for (const line of saved.lines) {
+            line.qty -= order.lines.find(({sku}) => sku === line.sku)?.qty ?? 0;
+          }
+          saved.lines = saved.lines.filter(line => line.qty > 0);
         }
       }),
 });

@@ -1,4 +1,4 @@
-import type {syncEdits} from '@supply/contract/edits';
+import {type Edit, listIdsIn, type syncEdits} from '@supply/contract/edits';
 import {MAX_EDITS_PER_SYNC} from '@supply/contract/limits';
 import type {RouteInput, RouteReply} from '@supply/contract/route';
 import type {PersistedStore} from '../features/create-store';
@@ -10,18 +10,28 @@ interface Wiring extends PersistedStore {
   onRefused: (message: string) => void;
 }
 
-/** Pushes the queued edits in order and takes the server's state. It throws if the server is out of reach. */
-export async function drainQueue({store, persistor, post, onRefused}: Wiring) {
+/**
+ * Pushes the queued edits in order and takes the server's cart, with the lists that were edited or with
+ * all of them. It throws if the server is out of reach.
+ */
+export async function drainQueue(
+  {store, persistor, post, onRefused}: Wiring,
+  withAllLists: boolean,
+) {
   const {session} = store.getState();
-  const send = (edits: RouteInput<typeof syncEdits>['body']['edits']) =>
-    post({sentAt: Date.now(), edits});
+  const isSameSession = () => store.getState().session === session;
+  let allLists = withAllLists;
   let batchSize = MAX_EDITS_PER_SYNC;
+  const send = (edits: Edit[]) => post({sentAt: Date.now(), edits, allLists});
   do {
     const edits = store
       .getState()
       .queue.slice(0, batchSize)
       .map(({id, at, change}) => ({id, at, change}));
     await persistor.flush();
+    if (!isSameSession()) {
+      return;
+    }
     let reply;
     try {
       reply = await send(edits);
@@ -34,12 +44,15 @@ export async function drainQueue({store, persistor, post, onRefused}: Wiring) {
         batchSize = 1;
         continue;
       }
+      allLists = true;
       reply = {...(await send([])), refused: edits.map(({id}) => ({id, message: error.message}))};
     }
-    if (store.getState().session !== session) {
+    if (!isSameSession()) {
       return;
     }
-    store.dispatch(editsSynced({ids: edits.map(edit => edit.id), reply}));
-    reply.refused.forEach(({message}) => onRefused(message));
+    const ids = edits.map(edit => edit.id);
+    store.dispatch(editsSynced({ids, reply, listIds: allLists ? undefined : listIdsIn(edits)}));
+    allLists = false;
+    new Set(reply.refused.map(({message}) => message)).forEach(message => onRefused(message));
   } while (store.getState().queue.length > 0);
 }

@@ -1,6 +1,6 @@
 import {SECOND} from '@supply/contract/time';
 import {store} from '../features/store';
-import {syncNow} from './sync';
+import {pushEdits, syncNow} from './sync';
 import {whenActive} from './when-active';
 
 const PULL_EVERY_MS = 30 * SECOND;
@@ -11,7 +11,7 @@ export function keepInSync() {
   const stopWatchingEdits = store.subscribe(() => {
     const edit = store.getState().queue.at(-1);
     if (edit && edit !== newestEdit) {
-      void syncNow();
+      void pushEdits();
     }
     newestEdit = edit;
   });

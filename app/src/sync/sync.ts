@@ -12,19 +12,25 @@ export const SYNC_KEY = ['sync'];
 
 let last = Promise.resolve();
 let isWaiting = false;
+let wantsAllLists = false;
 
 async function run() {
+  const allLists = wantsAllLists;
   isWaiting = false;
+  wantsAllLists = false;
   if (store.getState().session.status !== 'signed-in' || !onlineManager.isOnline()) {
     return;
   }
   const failure = await withLock('queue', () =>
-    drainQueue({
-      store,
-      persistor,
-      post: body => call(syncEdits, {body}),
-      onRefused: message => showToast(`A change was not saved. ${message}`, 'bad'),
-    }),
+    drainQueue(
+      {
+        store,
+        persistor,
+        post: body => call(syncEdits, {body}),
+        onRefused: message => showToast(`A change was not saved. ${message}`, 'bad'),
+      },
+      allLists,
+    ),
   ).then(
     () => null,
     (error: unknown) => error,
@@ -33,10 +39,16 @@ async function run() {
 }
 
 /** Runs after any sync in progress. It never rejects: what fails stays queued. */
-export function syncNow() {
+export function pushEdits() {
   if (!isWaiting) {
     isWaiting = true;
     last = last.then(run);
   }
   return last;
+}
+
+/** Pushes the edits, and also fetches what other people and devices have done to any list. */
+export function syncNow() {
+  wantsAllLists = true;
+  return pushEdits();
 }

@@ -5,6 +5,7 @@ import {createList, deleteList, renameList, setListItem} from '../lists/edits';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
+import {pickForPrinter} from '../printers/picks';
 import {claimEdits} from './claim-edits';
 import type {Editing} from './stamp';
 
@@ -23,6 +24,8 @@ function applyChange(editing: Editing, change: Change): Promise<void> {
       return deleteList(editing, change);
     case 'list.item':
       return setListItem(editing, change);
+    case 'printer.pick':
+      return pickForPrinter(editing, change);
   }
 }
 

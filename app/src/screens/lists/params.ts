@@ -1,1 +1,1 @@
-export type ListParams = {Lists: undefined};
+export type ListParams = {Lists: undefined; List: {id: string}};
