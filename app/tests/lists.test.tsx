@@ -1,17 +1,7 @@
 import notifee from '@notifee/react-native';
 import {screen, waitFor} from '@testing-library/react-native';
 import {eventually, placeOrder} from '../../testing/client';
-import {
-  control,
-  openApp,
-  openTab,
-  program,
-  see,
-  seeNo,
-  setOffline,
-  tap,
-  type,
-} from './support/app';
+import {control, openApp, openTab, program, see, seeNo, setOffline, tap, type} from './support/app';
 
 const PENS = 'Gel Pens, Black, 12 Pack';
 const quantities = lines => Object.fromEntries(lines.map(({sku, qty}) => [sku, qty]));

@@ -218,7 +218,8 @@ describe('two phones editing one cart and one list', () => {
         }));
         phones[0].edit({kind: 'list.delete', listId});
         await phones[0].sync();
-        const expected = kind => quantities([...latest[kind].values()].filter(made => made.qty > 0));
+        const expected = kind =>
+          quantities([...latest[kind].values()].filter(made => made.qty > 0));
         expect(other).toEqual(one);
         expect(one).toMatchObject({queue: [], cart: {version}, list: {name: latest.name}});
         expect(quantities(one.cart.lines)).toEqual(expected('cart.line'));

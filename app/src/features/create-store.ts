@@ -1,10 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {
-  createMigrate,
-  type MigrationManifest,
-  persistReducer,
-  persistStore,
-} from 'redux-persist';
+import {createMigrate, type MigrationManifest, persistReducer, persistStore} from 'redux-persist';
 import {PERSISTED, rootReducer, type RootState, savedElsewhere} from './root-reducer';
 import {type KeyValueStorage, savedState} from './saved-state';
 
