@@ -140,7 +140,7 @@ test("Reorder fills the cart at today's prices and says what it skipped", async 
   await openApp(buyer.email);
   await tap(new RegExp(number));
   await tap('Reorder');
-  await control(/^Gone item.*Discontinued/);
+  expect(await control(/^Gone item/)).toHaveTextContent(/Discontinued/);
   await tap('View cart');
   await control('Checkout · $33.00');
 });

@@ -24,8 +24,9 @@ export function createStore(storage: KeyValueStorage) {
     // The default timeout would replace saved state with an empty one on a slow start.
     timeout: 0,
   };
+  const reducer = persistReducer(config, rootReducer);
   const store = configureStore({
-    reducer: persistReducer(config, rootReducer),
+    reducer,
     middleware: defaults => defaults({serializableCheck: false, immutableCheck: false}),
   });
   const persistor = persistStore(store);
