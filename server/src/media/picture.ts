@@ -10,7 +10,7 @@ export interface Picture {
 }
 
 /** Three times the size on screen, for the densest phones. */
-const SIDES: Record<PictureSize, number> = {list: 240, detail: 960};
+const SIDES: Record<PictureSize, number> = {list: 240, detail: 720};
 /** Entries, each of tens of kilobytes. */
 const CACHE_LIMITS: Record<PictureSize, number> = {list: 4000, detail: 300};
 
