@@ -1,12 +1,19 @@
-import {formatCents} from '@supply/contract/money';
 import {RowGroup} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
+import {MyPrinters} from '../../components/printers/MyPrinters';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
 import {Segmented} from '../../components/Segmented';
 import {themeChosen} from '../../features/appearance';
 import {useAppDispatch, useAppSelector} from '../../features/store';
+import {useAppNavigation} from '../../navigation/use-app-navigation';
+import {refreshAccount} from '../../services/account-copies';
 import {useProfile} from '../../services/profile';
+import {AccountRows} from './components/AccountRows';
+import {Freshness} from './components/Freshness';
+import {Help} from './components/Help';
+import {ProfileHeader} from './components/ProfileHeader';
 import {SignOut} from './components/SignOut';
 
 const THEMES = [
@@ -16,30 +23,46 @@ const THEMES = [
 ] as const;
 
 export function AccountScreen() {
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const theme = useAppSelector(state => state.appearance.theme);
-  const profile = useProfile();
+  const query = useProfile();
   return (
-    <Screen onRefresh={profile.refetch}>
-      <Loaded query={profile}>
-        {({user, company}) => (
-          <RowGroup>
-            <Row icon="person-outline" title={user.name} detail={user.email} />
-            <Row icon="business-outline" title={company.name} detail={company.accountNumber} />
-            <Row
-              icon="wallet-outline"
-              title="Spending limit"
-              detail={formatCents(user.spendLimitCents)}
-            />
-          </RowGroup>
+    <Screen onRefresh={refreshAccount}>
+      <Loaded query={query}>
+        {profile => (
+          <>
+            <ProfileHeader {...profile} />
+            <AccountRows {...profile} />
+            <Freshness queries={[query]} />
+          </>
         )}
       </Loaded>
-      <Segmented
-        label="Theme"
-        value={theme}
-        options={THEMES}
-        onChange={choice => dispatch(themeChosen(choice))}
-      />
+      <MyPrinters />
+      <Section title="More">
+        <RowGroup>
+          <Row icon="list-outline" title="Lists" onPress={() => navigation.navigate('Lists')} />
+          <Row
+            icon="notifications-outline"
+            title="Inbox and alerts"
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <Row
+            icon="phone-portrait-outline"
+            title="Signed-in devices"
+            onPress={() => navigation.navigate('Devices')}
+          />
+        </RowGroup>
+      </Section>
+      {query.data && <Help {...query.data} />}
+      <Section title="Theme">
+        <Segmented
+          label="Theme"
+          value={theme}
+          options={THEMES}
+          onChange={choice => dispatch(themeChosen(choice))}
+        />
+      </Section>
       <SignOut />
     </Screen>
   );

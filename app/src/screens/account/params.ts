@@ -1,1 +1,8 @@
-export type AccountParams = {Account: undefined};
+export type AccountParams = {
+  Account: undefined;
+  BuyingRules: undefined;
+  Addresses: undefined;
+  Spend: undefined;
+  Billing: undefined;
+  Devices: undefined;
+};
