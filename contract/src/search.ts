@@ -29,7 +29,7 @@ export type Facet = z.infer<typeof facet>;
 /** Each facet counts with every filter but its own, so a count is what choosing it would give. */
 const facets = z.object({
   /** Paths: the top level, and the children of the chosen category and of its ancestors. */
-  categories: z.array(facet),
+  categories: z.array(facet.extend({imageUrl: z.string()})),
   brands: z.array(facet),
   prices: z.array(
     z.object({minPriceCents: z.int(), maxPriceCents: z.int().optional(), count: z.int()}),

@@ -4,19 +4,23 @@ import {useCanBuy} from '../../services/stores';
 import {Button} from '../Button';
 import {Stepper} from '../Stepper';
 
+interface Props {
+  product: Product;
+  /** Called whenever the quantity rises. */
+  onAdd?: () => void;
+}
+
 /** Add, which becomes the line's stepper once the product is in the cart. */
-export function CartControl({product}: {product: Product}) {
+export function CartControl({product, onAdd}: Props) {
   const qty = useQtyInCart(product.sku);
   const canBuy = useCanBuy(product);
+  const change = (next: number) => {
+    if (setCartQty(product, next) && next > qty) {
+      onAdd?.();
+    }
+  };
   if (qty > 0) {
-    return (
-      <Stepper
-        removable
-        name={product.name}
-        value={qty}
-        onChange={next => setCartQty(product, next)}
-      />
-    );
+    return <Stepper removable name={product.name} value={qty} onChange={change} />;
   }
   return canBuy ? (
     <Button
@@ -25,7 +29,7 @@ export function CartControl({product}: {product: Product}) {
       icon="add"
       title="Add"
       label={`Add ${product.name} to cart`}
-      onPress={() => setCartQty(product, 1)}
+      onPress={() => change(1)}
     />
   ) : null;
 }

@@ -21,6 +21,7 @@ interface Props {
   /** In place of the price, and of Add or the cart's stepper. */
   price?: ReactNode;
   control?: ReactNode;
+  onOpen?: () => void;
   children?: ReactNode;
 }
 
@@ -31,13 +32,17 @@ export function ProductCard({
   chips,
   price = <Price product={product} />,
   control = <CartControl product={product} />,
+  onOpen,
   children,
 }: Props) {
   const navigation = useAppNavigation();
   return (
     <View className={`${CARD} gap-2 p-3`}>
       <Touchable
-        onPress={() => navigation.push('Product', {sku: product.sku})}
+        onPress={() => {
+          onOpen?.();
+          navigation.push('Product', {sku: product.sku});
+        }}
         className="flex-row gap-3">
         <View className={product.discontinued ? 'opacity-40' : ''}>
           <ProductImage url={product.imageUrls[0]} />

@@ -1,45 +1,110 @@
 import {useEffect, useRef, useState} from 'react';
-import type {TextInput} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
+import {type FlatList, type TextInput, View} from 'react-native';
+import type {SearchFilters, SearchHit} from '@supply/contract/search';
+import {Banner} from '../../components/Banner';
+import {IconButton} from '../../components/Button';
 import {PagedScreen} from '../../components/ListScreen';
-import {ProductCard} from '../../components/product/ProductCard';
 import {SearchBar} from '../../components/SearchBar';
 import {useIsOnline} from '../../context/connectivity';
 import {useDebounced} from '../../hooks/use-debounced';
 import type {ScreenProps} from '../../navigation/params';
-import {useSearch} from '../../services/catalog';
+import {rememberSearch, useSearch} from '../../services/catalog';
+import {useMyStore} from '../../services/stores';
+import {Browse} from './components/Browse';
+import {FilterBar} from './components/FilterBar';
+import {NoResults} from './components/NoResults';
+import {ResultCard} from './components/ResultCard';
+import {ResultsHeader} from './components/ResultsHeader';
+import {isFiltered} from './filters';
 
-export function ShopScreen({route: {params}}: ScreenProps<'Shop'>) {
+export function ShopScreen({navigation, route: {params}}: ScreenProps<'Shop'>) {
+  const isOnline = useIsOnline();
+  const myStore = useMyStore();
   const [typed, setTyped] = useState(params?.q ?? '');
-  const results = useSearch({q: useDebounced(typed)});
+  const [chosen, setChosen] = useState<SearchFilters>({category: params?.category});
+  const change = (changes: SearchFilters) => setChosen(current => ({...current, ...changes}));
+  const filters = {
+    ...chosen,
+    q: useDebounced(typed.trim()) || undefined,
+    // The filter follows "my store" when that changes.
+    storeId: chosen.storeId && myStore?.id,
+  };
+  const results = useSearch(filters);
+  const shown = results.data?.pages[0];
+  const shownFilters = shown?.filters ?? filters;
+  const isBrowsing = !shownFilters.q && !isFiltered(shownFilters);
+
   const input = useRef<TextInput>(null);
   useEffect(() => {
+    // Home's search bar starts a new search of the whole catalog.
+    if (params?.focus || params?.q) {
+      setTyped(params.q ?? '');
+      setChosen({category: params.category});
+    }
     if (params?.focus) {
       input.current?.focus();
     }
-  }, [params?.focus]);
+  }, [params?.focus, params?.q, params?.category]);
+
+  const list = useRef<FlatList<SearchHit>>(null);
+  const shownKey = JSON.stringify(shownFilters);
+  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [shownKey]);
+
   return (
     <PagedScreen
       shopping
       query={results}
+      listRef={list}
       top={
-        <SearchBar
-          ref={input}
-          label="Search products"
-          value={typed}
-          onChangeText={setTyped}
-          editable={useIsOnline()}
-        />
+        <>
+          <View className="flex-row gap-2">
+            <SearchBar
+              ref={input}
+              label="Search products"
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={() => rememberSearch(typed.trim())}
+              editable={isOnline}
+              className={`flex-1 ${isOnline ? '' : 'bg-raised'}`}
+            />
+            <IconButton
+              icon="barcode-outline"
+              tone="on-fill"
+              label="Scan a barcode"
+              onPress={() => navigation.navigate('Scanner')}
+              className="min-h-12 min-w-12 bg-brand-fill"
+            />
+          </View>
+          {isOnline && (
+            <FilterBar
+              filters={filters}
+              onChange={change}
+              facets={shown?.facets}
+              total={shown?.total}
+            />
+          )}
+        </>
       }
-      keyOf={product => product.sku}
-      renderItem={product => <ProductCard product={product} />}
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title="Nothing found"
-          message="Try fewer words, a SKU or a part number."
-        />
+      before={
+        <>
+          {!isOnline && (
+            <Banner
+              tone="quiet"
+              title="Search needs a connection"
+              message="Your cart, lists and saved printers still work."
+            />
+          )}
+          {shown && isBrowsing && isOnline && (
+            <Browse categories={shown.facets.categories} onSearch={setTyped} />
+          )}
+          {shown && !isBrowsing && (
+            <ResultsHeader reply={shown} filters={shown.filters} onChange={change} />
+          )}
+        </>
       }
+      keyOf={hit => hit.sku}
+      renderItem={hit => <ResultCard hit={hit} query={shownFilters.q} />}
+      empty={<NoResults filters={shownFilters} onChange={change} onClear={() => setTyped('')} />}
     />
   );
 }

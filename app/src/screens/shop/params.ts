@@ -1,5 +1,5 @@
 export type ShopParams = {
   /** A new `focus` value puts the cursor in the search bar. */
-  Shop: {focus?: string; q?: string} | undefined;
+  Shop: {focus?: string; q?: string; category?: string} | undefined;
   Product: {sku: string};
 };

@@ -1,5 +1,6 @@
 import {CATEGORY_SEPARATOR} from '@supply/contract/products';
 import type {Facet, Facets, SearchFilters} from '@supply/contract/search';
+import {categoryPictureUrl} from '../../media/category-picture';
 import {scratch} from './scratch';
 import type {Overlay, Snapshot} from './snapshot';
 
@@ -45,7 +46,7 @@ function categoryTree(leaves: Facet[], chosen: string) {
     }
   }
   return [...counts]
-    .map(([value, count]) => ({value, count}))
+    .map(([value, count]) => ({value, count, imageUrl: categoryPictureUrl(value)}))
     .sort((a, b) => alphabetical(a.value, b.value));
 }
 
