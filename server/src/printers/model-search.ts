@@ -105,6 +105,14 @@ function fitAround(at: number, {tokens, prefixes}: Entry, query: Query): Fit | u
   return {match: suffix === typedSuffix ? 'exact' : 'longer', distance: distance + suffixDistance};
 }
 
+const UNNUMBERED: Fit = {match: 'partial', distance: 0};
+
+const isBegun = (word: string, {key, tokens, brandKey}: Entry) =>
+  brandKey.startsWith(word) ||
+  (word.length < MIN_PART_LENGTH
+    ? tokens.some(token => token.startsWith(word))
+    : key.includes(word));
+
 function fitOf(entry: Entry, query: Query): Fit | undefined {
   const {tokens, key, brandWords} = entry;
   if (query.keys.includes(key) || query.keys.includes(entry.keyWithBrand)) {
@@ -115,10 +123,7 @@ function fitOf(entry: Entry, query: Query): Fit | undefined {
   }
   const {number} = query;
   if (number === undefined) {
-    const starts = (word: string) => (token: string) => token.startsWith(word);
-    const isBegun = (word: string) =>
-      isAmong(word, tokens, key) || tokens.some(starts(word)) || brandWords.some(starts(word));
-    return query.lead.every(isBegun) ? {match: 'partial', distance: 0} : undefined;
+    return query.lead.every(word => isBegun(word, entry)) ? UNNUMBERED : undefined;
   }
   const whole = tokens.lastIndexOf(number);
   const at = whole >= 0 ? whole : tokens.findLastIndex(token => token.startsWith(number));
