@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import {useColors} from '../../context/theme';
+import {useColors} from '../../../context/theme';
 
 /** What the ink looks like, which is the same in both themes. */
 const INKS: Record<string, string> = {
