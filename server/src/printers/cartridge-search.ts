@@ -84,7 +84,7 @@ function readingsOf(typed: string) {
 const addsLetters = (code: string, typed: string) =>
   code.startsWith(typed) && /^\D+$/.test(code.slice(typed.length));
 
-/** Exact numbers first, and among them the original maker's. */
+/** Exact numbers first, and among them the original maker's, and "22" before the "21/22" pack. */
 export async function searchCartridges(db: Db, typed: string) {
   const id = toGtin(typed) ?? normalizeCode(typed);
   const readings = readingsOf(typed);
@@ -102,7 +102,8 @@ export async function searchCartridges(db: Db, typed: string) {
     (a, b) =>
       Number(b.isExact) - Number(a.isExact) ||
       Number(b.isOriginal) - Number(a.isOriginal) ||
-      Number(a.discontinued) - Number(b.discontinued),
+      Number(a.discontinued) - Number(b.discontinued) ||
+      a.codes.length - b.codes.length,
   );
 }
 

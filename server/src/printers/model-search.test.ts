@@ -29,6 +29,7 @@ test.each([
   ['hl4040cn', 'HL-4040CN'],
   ['HL 4040 CN', 'HL-4040CN'],
   ['4040cn', 'HL-4040CN'],
+  ['Brother HL-4040CN color laser printer', 'HL-4040CN'],
   ['brother hl-4040', 'HL-4040'],
   ['brohter hl4040', 'HL-4040'],
   ['brotherhll2350dw', 'HL-L2350DW'],

@@ -6,7 +6,14 @@ import {
   type Printer,
   type PrinterFilters,
 } from '@supply/contract/printers';
-import {isNumber, MIN_PART_LENGTH, splitIntoWords, tokensOf, withoutFiller} from './model-words';
+import {
+  isDescription,
+  isNumber,
+  MIN_PART_LENGTH,
+  splitIntoWords,
+  tokensOf,
+  withoutFiller,
+} from './model-words';
 
 /** Other words that makers print on their machines. */
 const BRAND_ALIASES = new Map([
@@ -58,7 +65,7 @@ function readQuery(typed: string, {words, brandWords}: Index) {
     brands: [...lead, ...tail].filter(word => !isName(word)),
     lead: [...new Set(lead.filter(isName))],
     number: tokens[at],
-    tail: tail.filter(isName),
+    tail: tail.filter(word => isName(word) && !isDescription(word)),
   };
 }
 type Query = ReturnType<typeof readQuery>;

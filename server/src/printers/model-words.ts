@@ -6,6 +6,10 @@ export const MIN_PART_LENGTH = 3;
 const FILLER =
   /\b(all.?in.?one|multi.?function|printers?|series|model|toners?|inks?|cartridges?|for|my|the)\b/gi;
 
+/** After the number these describe the machine or the supply; before it they can be its series. */
+export const isDescription = (word: string) =>
+  /^(black|cyan|magenta|yellow|color|mono|monochrome|laser|inkjet|wireless|drum)$/.test(word);
+
 export const withoutFiller = (typed: string) => typed.replace(FILLER, ' ');
 
 export const isNumber = (token: string) => /^\d/.test(token);
