@@ -16,6 +16,7 @@ import {
   type PrinterSettings,
   updateSavedPrinter,
 } from '@supply/contract/saved-printers';
+import {useIsOnline} from '../context/connectivity';
 import {editQueued} from '../features/queue';
 import {store} from '../features/store';
 import {call} from './api';
@@ -23,6 +24,9 @@ import {addToCart} from './cart';
 import {BY_CURSOR} from './paging';
 import {queryClient} from './query-client';
 import {savedQuery} from './saved-query';
+
+/** The last results stay in view while the next load. Offline they would stay for good. */
+const useLastResults = () => (useIsOnline() ? keepPreviousData : undefined);
 
 export const usePrinterBrands = () =>
   useQuery({
@@ -36,7 +40,7 @@ export const useModelSearch = (filters: PrinterFilters) =>
     queryFn: ({pageParam: cursor, signal}) =>
       call(listPrinters, {query: {...filters, cursor}}, signal),
     ...BY_CURSOR,
-    placeholderData: keepPreviousData,
+    placeholderData: useLastResults(),
   });
 
 export const useCartridgeSearch = (q: string) =>
@@ -44,7 +48,7 @@ export const useCartridgeSearch = (q: string) =>
     queryKey: ['printers', 'cartridges', q],
     queryFn: ({pageParam: cursor, signal}) => call(listCartridges, {query: {q, cursor}}, signal),
     ...BY_CURSOR,
-    placeholderData: keepPreviousData,
+    placeholderData: useLastResults(),
   });
 
 export const usePrinter = (id: string) =>

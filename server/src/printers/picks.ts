@@ -7,6 +7,14 @@ export async function pickForPrinter(
   {tx: {db}, caller}: Editing,
   {savedPrinterId, sku}: {savedPrinterId: string; sku: string},
 ) {
+  // A single unit is for one printer, whatever it was picked for before it last left the cart.
+  const line = db.selectFrom('cartLines').where('userId', '=', caller.id).where('sku', '=', sku);
+  await db
+    .deleteFrom('printerPicks')
+    .where('userId', '=', caller.id)
+    .where('orderId', 'is', null)
+    .where('sku', 'in', line.select('sku').where('qty', '<=', 1))
+    .execute();
   await db
     .insertInto('printerPicks')
     .columns(['savedPrinterId', 'userId', 'sku'])

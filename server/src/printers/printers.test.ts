@@ -152,26 +152,39 @@ describe('saved printers', () => {
       await company.signIn('colleague'),
     ];
     const front = await save(buyer, {nickname: 'A front'});
-    await save(buyer, {nickname: 'B back'});
+    const back = await save(buyer, {nickname: 'B back'});
     const shared = await save(approver, {nickname: 'C shared', shared: true});
     const lastSkus = async () => (await savedOf(buyer)).map(each => each.lastOrder?.skus.join());
-    async function order(user, part, savedPrinterId?) {
-      server.clock.advance(1000);
-      const change = {kind: 'printer.pick', savedPrinterId, sku: sku(part)};
-      const edits = savedPrinterId ? [{id: randomUUID(), at: 0, change}] : [];
+    async function pick(user, part, savedPrinterId, qty = 1) {
+      const edits = [
+        {kind: 'cart.line', sku: sku(part), qty},
+        {kind: 'printer.pick', sku: sku(part), savedPrinterId},
+      ].map(change => ({id: randomUUID(), at: 0, change}));
       expect((await user.post('/sync', {sentAt: 0, edits})).refused).toEqual([]);
+    }
+    function order(user, part) {
+      server.clock.advance(1000);
       return placeOrder(user, {[sku(part)]: 1, 'PEN-1': 1});
     }
 
     await order(buyer, 'CP-41K');
+    await pick(colleague, 'CP-41M', front);
     await order(colleague, 'CP-41M');
-    await order(colleague, 'CP-41M', front);
     expect(await lastSkus()).toEqual(['CP-41K', 'CP-41K', 'CP-41K'].map(sku));
-    const cyan = await order(buyer, 'CP-41C', front);
-    await order(colleague, 'CP-41Y', shared);
+
+    await pick(buyer, 'CP-41C', back);
+    await pick(buyer, 'CP-41C', front);
+    const cyan = await order(buyer, 'CP-41C');
+    await pick(colleague, 'CP-41Y', shared);
+    await order(colleague, 'CP-41Y');
     expect(await lastSkus()).toEqual(['CP-41C', 'CP-41K', 'CP-41Y'].map(sku));
     await buyer.post(`/orders/${cyan.id}/cancel`);
     expect(await lastSkus()).toEqual(['CP-41K', 'CP-41K', 'CP-41Y'].map(sku));
+
+    await pick(buyer, 'CP-41M', back);
+    await pick(buyer, 'CP-41M', front, 2);
+    await order(buyer, 'CP-41M');
+    expect(await lastSkus()).toEqual(['CP-41M', 'CP-41M', 'CP-41Y'].map(sku));
   });
 
   test.each(['TONER-K', randomUUID(), 'https://shop.example/app/home/saved-printer?id=1'])(

@@ -19,11 +19,8 @@ export function FinderResults({typed}: {typed: string}) {
   const saved = matchingPrinters(useSavedPrinters().data ?? [], typed);
   const modelSearch = useModelSearch({q: typed});
   const cartridgeSearch = useCartridgeSearch(typed);
-  // Offline, the last search's results would stand in for this one's for good.
-  const pagesOf = <Data,>(query: {data?: Data; isPlaceholderData: boolean}) =>
-    query.isPlaceholderData && !isOnline ? undefined : query.data;
-  const models = pagesOf(modelSearch)?.pages.flatMap(page => page.items);
-  const cartridges = pagesOf(cartridgeSearch)?.pages.flatMap(page => page.items);
+  const models = modelSearch.data?.pages.flatMap(page => page.items);
+  const cartridges = cartridgeSearch.data?.pages.flatMap(page => page.items);
 
   const modelSection = !!models?.length && (
     <Section key="models" title="Printer models">
