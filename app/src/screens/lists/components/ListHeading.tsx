@@ -27,7 +27,7 @@ export function ListHeading({list, isEditable}: {list: ShoppingList; isEditable:
       {isEditable && (
         <>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             tone="brand"
             label="Rename list"
             onPress={() => setOpen('rename')}

@@ -56,37 +56,46 @@ export const ListItemCard = memo(({item, isEditable, isSelected, onToggle}: Prop
       onPress: () => setListItem(listId, product, qty, note ?? ''),
     });
   };
-  const card = (
+  const removeButton = isEditable && (
+    <IconButton icon="trash-outline" label={`Remove ${product.name}`} onPress={remove} />
+  );
+  const card = product.discontinued ? (
     <ProductCard
       product={product}
       price={
-        product.discontinued ? (
-          <View />
-        ) : (
-          <Touchable
-            role="checkbox"
-            aria-checked={isSelected}
-            aria-label={`Select ${product.name}`}
-            onPress={() => onToggle(product.sku)}
-            className="min-h-11 shrink flex-row items-center gap-2">
-            <Icon
-              name={isSelected ? 'checkbox' : 'square-outline'}
-              tone={isSelected ? 'brand' : 'edge'}
-              size={26}
-            />
-            <Price product={product} />
-          </Touchable>
-        )
+        <Text variant="small" tone="quiet" className="flex-1">
+          {[`Qty ${qty}`, note].filter(Boolean).join(' · ')}
+        </Text>
+      }
+      control={removeButton}
+    />
+  ) : (
+    <ProductCard
+      product={product}
+      price={
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          aria-label={`Select ${product.name}`}
+          onPress={() => onToggle(product.sku)}
+          className="min-h-11 shrink flex-row items-center gap-2">
+          <Icon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            tone={isSelected ? 'brand' : 'edge'}
+            size={26}
+          />
+          <Price product={product} />
+        </Touchable>
       }
       control={
-        isEditable && !product.discontinued ? (
+        isEditable ? (
           <Stepper
             name={product.name}
             value={qty}
             onChange={next => setListItem(listId, product, next)}
           />
         ) : (
-          <Text variant="strong" tone="quiet" className="pr-1">
+          <Text variant="strong" className="pr-1">
             Qty {qty}
           </Text>
         )
@@ -97,9 +106,7 @@ export const ListItemCard = memo(({item, isEditable, isSelected, onToggle}: Prop
             {note}
           </Text>
           {isEditable && <Note item={item} />}
-          {isEditable && (
-            <IconButton icon="trash-outline" label={`Remove ${product.name}`} onPress={remove} />
-          )}
+          {removeButton}
         </View>
       )}
     </ProductCard>
