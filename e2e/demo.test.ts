@@ -63,7 +63,7 @@ test('a visitor picks a person, uses the caught code and finds a lived-in accoun
   await phone.tap('Use this code');
   await phone.see('Ready for pickup');
   await phone.inspect('demo-home');
-  await phone.open('products/WRI-1005');
+  await phone.open('shop/product?sku=WRI-1005');
   await phone.see(/Gel Pens/);
   const picture = phone.page.locator('img[src$="/pen/blue?size=detail"]').first();
   await expect.poll(() => picture.evaluate(image => image.naturalWidth)).toBe(720);

@@ -102,13 +102,24 @@ test.each(CUSTOMERS)(
   },
 );
 
+test('a buyer starts with lists and printers of their own and of the company', async () => {
+  const buyer = await program.signIn('priya@harborlight.example');
+  const lists = (await buyer.get('/lists')).items;
+  expect(lists.map(({scope, items}) => `${scope} ${items.length}`).sort()).toEqual([
+    'company 4',
+    'company 6',
+    'personal 4',
+  ]);
+  expect((await buyer.get('/saved-printers')).items).toHaveLength(4);
+});
+
 test('ten people are offered, and the new one has nothing', async () => {
   const {items} = await program.nobody.get('/demo/people');
   expect(items.map(person => person.role).join(' ')).toBe(
     `${'buyer approver admin '.repeat(3)}buyer`,
   );
   const newcomer = await program.signIn(items.at(-1).email);
-  for (const path of ['/orders', '/notifications', '/saved-printers']) {
+  for (const path of ['/orders', '/notifications', '/saved-printers', '/lists']) {
     expect((await newcomer.get(path)).items).toEqual([]);
   }
 });

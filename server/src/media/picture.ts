@@ -15,10 +15,7 @@ const SIDES: Record<PictureSize, number> = {list: 240, detail: 720};
 const CACHE_LIMITS: Record<PictureSize, number> = {list: 4000, detail: 300};
 
 async function encode(picture: Picture, size: PictureSize) {
-  const bytes = await picture
-    .open(SIDES[size])
-    .webp({quality: 85, effort: 2, smartSubsample: true})
-    .toBuffer();
+  const bytes = await picture.open(SIDES[size]).webp({quality: 85, effort: 2}).toBuffer();
   return {bytes, etag: `"${createHash('sha256').update(bytes).digest('base64url')}"`};
 }
 
