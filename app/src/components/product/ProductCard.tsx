@@ -16,6 +16,8 @@ interface Props {
   product: Product;
   /** The card is a line of the cart. */
   inCart?: boolean;
+  /** Leaves out the warehouse's stock, as in a pickup cart. Discontinued still shows. */
+  hideStock?: boolean;
   /** More chips beside the stock. */
   chips?: ReactNode;
   /** In place of the price, and of Add or the cart's stepper. */
@@ -29,6 +31,7 @@ interface Props {
 export function ProductCard({
   product,
   inCart,
+  hideStock,
   chips,
   price = <Price product={product} />,
   control = <CartControl product={product} />,
@@ -55,7 +58,7 @@ export function ProductCard({
             SKU {product.sku}
           </Text>
           <View className="flex-row flex-wrap gap-1">
-            <StockChip product={product} />
+            {(!hideStock || product.discontinued) && <StockChip product={product} />}
             <PickupChip product={product} />
             <FitChip product={product} inCart={inCart} />
             {chips}

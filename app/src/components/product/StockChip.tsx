@@ -1,13 +1,14 @@
 import type {Product} from '@supply/contract/products';
+import {useCanBuy} from '../../services/stores';
 import {Chip} from '../Chip';
 
 export function StockChip({product}: {product: Product}) {
+  const canBuy = useCanBuy(product);
   if (product.discontinued) {
     return <Chip label="Discontinued" />;
   }
-  return product.inStock ? (
-    <Chip tone="good" label="In stock" />
-  ) : (
-    <Chip tone="warning" label="Out of stock" />
-  );
+  if (product.inStock) {
+    return <Chip tone="good" label="In stock" />;
+  }
+  return canBuy ? <Chip label="Pickup only" /> : <Chip tone="warning" label="Out of stock" />;
 }

@@ -28,7 +28,7 @@ function Summary({product}: {product: ProductDetail}) {
   const savedCents = product.listPriceCents - product.priceCents;
   return (
     <Card>
-      <Gallery urls={product.imageUrls} />
+      {!product.discontinued && <Gallery urls={product.imageUrls} />}
       <View className="gap-1">
         <Text variant="label" tone="quiet">
           {product.brand}
@@ -50,19 +50,15 @@ function Summary({product}: {product: ProductDetail}) {
 }
 
 function Replacement({product: {replacement}}: {product: ProductDetail}) {
-  return (
-    <>
-      <Banner
-        tone="warning"
-        title="No longer sold"
-        message={
-          replacement
-            ? 'This product has been replaced by the one below.'
-            : 'It has no replacement. Its category, under Details, has similar products.'
-        }
-      />
-      {replacement && <ProductCard product={replacement} />}
-    </>
+  return replacement ? (
+    <Section title="Replaced by">
+      <ProductCard product={replacement} />
+    </Section>
+  ) : (
+    <Banner
+      tone="warning"
+      message="This is no longer sold and has no replacement. Try its category, below."
+    />
   );
 }
 
@@ -88,9 +84,10 @@ export function ProductScreen({navigation, route}: ScreenProps<'Product'>) {
       <Loaded query={query}>
         {product => (
           <>
-            {product.discontinued && <Replacement product={product} />}
             <Summary product={product} />
-            {!product.discontinued && (
+            {product.discontinued ? (
+              <Replacement product={product} />
+            ) : (
               <>
                 <AddToList product={product} />
                 <Section title="Availability">

@@ -6,7 +6,7 @@ import {readingsOf} from './readings';
 import {score, tally} from './score';
 import {scratch} from './scratch';
 import {SYNONYM_WORDS} from './synonyms';
-import {fold, hasDigit, wordSet, wordsIn} from './words';
+import {fold, formsOf, hasDigit, wordSet, wordsIn} from './words';
 
 const MAX_WORDS = 16;
 const MAX_CORRECTED_WORDS = 4;
@@ -51,7 +51,7 @@ function respell(index: CatalogIndex, first: Attempt) {
   const {words, tallied} = first;
   let budget = MAX_CORRECTED_WORDS;
   const choices = words.map((word, at) =>
-    tallied.hits[at] === 0 && !SYNONYM_WORDS.has(word) && budget-- > 0
+    tallied.hits[at] === 0 && !formsOf(word).some(form => SYNONYM_WORDS.has(form)) && budget-- > 0
       ? index.speller.suggest(word)
       : [],
   );

@@ -1,4 +1,5 @@
 import {countBits} from './bits';
+import {SYNONYM_WORDS} from './synonyms';
 import {IN} from './tags';
 import type {TermTable} from './term-table';
 import {hasDigit} from './words';
@@ -9,6 +10,7 @@ const COMMON_SLIP = 0.65;
 const WRONG_FIRST_LETTER = 0.4;
 /** How much of an edit a word is forgiven for being in e times as many names. */
 const POPULARITY = 0.06;
+const OUTSIDE_A_NAME = 0.02;
 const MAX_WORD_LENGTH = 30;
 
 const allowanceFor = ({length}: string) =>
@@ -69,28 +71,42 @@ export class Speller {
   /** The likeliest first. */
   suggest(typed: string) {
     const allowance = hasDigit(typed) ? 0 : allowanceFor(typed);
-    const edits = Math.ceil(allowance);
-    const letters = lettersOf(typed);
-    const found = [];
-    for (let id = 0; edits > 0 && id < this.words.size; id++) {
-      const mayBeNear =
-        this.lengths[id]! > 2 &&
-        Math.abs(this.lengths[id]! - typed.length) <= edits &&
-        countBits(this.letters[id]! ^ letters) <= edits + 1;
-      const word = mayBeNear ? this.words.termAt(id) : typed;
-      const cost = word === typed ? Infinity : editCost(typed, word, allowance);
-      if (cost <= allowance) {
-        const firstLetter = word[0] === typed[0] ? 0 : WRONG_FIRST_LETTER;
-        found.push({word, cost: cost + firstLetter - POPULARITY * Math.log(this.popularity(id))});
-      }
-    }
-    return found.sort((a, b) => a.cost - b.cost).map(({word}) => word);
+    return (allowance > 0 ? [...this.near(typed, Math.ceil(allowance))] : [])
+      .map(word => ({word, cost: editCost(typed, word, allowance)}))
+      .filter(({cost}) => cost > 0 && cost <= allowance)
+      .map(({word, cost}) => ({
+        word,
+        cost:
+          cost +
+          (word[0] === typed[0] ? 0 : WRONG_FIRST_LETTER) -
+          POPULARITY * Math.log(this.popularity(word)),
+      }))
+      .sort((a, b) => a.cost - b.cost)
+      .map(({word}) => word);
   }
 
-  private popularity(id: number) {
-    let total = 0;
-    this.words.each({from: id, to: id + 1}, (_doc, tag) => {
-      total += tag & (IN.name | IN.aside | IN.brand) ? 1 : 0.02;
+  /** A cheap first cut, by length and by the letters used. Synonyms count as words of the catalog. */
+  private near(typed: string, edits: number) {
+    const letters = lettersOf(typed);
+    const mayBeNear = (length: number, others: number) =>
+      length > 2 &&
+      Math.abs(length - typed.length) <= edits &&
+      countBits(others ^ letters) <= edits + 1;
+    const found = new Set(
+      [...SYNONYM_WORDS].filter(word => mayBeNear(word.length, lettersOf(word))),
+    );
+    for (let id = 0; id < this.lengths.length; id++) {
+      if (mayBeNear(this.lengths[id]!, this.letters[id]!)) {
+        found.add(this.words.termAt(id));
+      }
+    }
+    return found;
+  }
+
+  private popularity(word: string) {
+    let total = OUTSIDE_A_NAME;
+    this.words.each(this.words.exactly(word), (_doc, tag) => {
+      total += tag & (IN.name | IN.aside | IN.brand) ? 1 : OUTSIDE_A_NAME;
     });
     return total;
   }

@@ -44,7 +44,7 @@ const OTHERS = new Map(
 );
 
 /** So that these are not taken for typos where no product has them. */
-export const SYNONYM_WORDS = new Set(SYNONYMS.flat(2).flatMap(formsOf));
+export const SYNONYM_WORDS = new Set(SYNONYMS.flat(2));
 
 /** Other names for these words, read in either direction. */
 export const synonymsOf = (words: string[]) =>
