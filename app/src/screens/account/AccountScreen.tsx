@@ -44,7 +44,7 @@ export function AccountScreen() {
           <Row icon="list-outline" title="Lists" onPress={() => navigation.navigate('Lists')} />
           <Row
             icon="notifications-outline"
-            title="Inbox and alerts"
+            title="Notifications"
             onPress={() => navigation.navigate('Notifications')}
           />
           <Row

@@ -11,7 +11,7 @@ import {approvalRule} from '../wording';
 
 /** The answers that people come for, each over the screen that explains it. */
 export function AccountRows(profile: Profile) {
-  const {user, company, addresses} = profile;
+  const {user, company, addresses, approver} = profile;
   const navigation = useAppNavigation();
   const month = useSpend(user.role, 'month').data;
   const balance = useBalance(canApprove(user)).data;
@@ -21,7 +21,9 @@ export function AccountRows(profile: Profile) {
       <Row
         icon="shield-checkmark-outline"
         title="My buying rules"
-        detail={approvalRule(profile)}
+        detail={
+          approvalRule(profile) + (approver ? '' : ` · Limit ${formatCents(user.spendLimitCents)}`)
+        }
         onPress={() => navigation.navigate('BuyingRules')}
       />
       <Row

@@ -37,7 +37,7 @@ function AccountCode({user, company, onClose}: Profile & {onClose: () => void}) 
         </View>
       </View>
       <Text variant="small" tone="quiet" className="text-center">
-        Show this in a store to identify your account. It works offline.
+        Show this in a store. It also works offline.
       </Text>
     </Sheet>
   );

@@ -7,10 +7,10 @@ import {toDay} from '../../../utils/calendar-days';
 import {RangeSheet} from './RangeSheet';
 
 const LABELS: Record<SpendPeriod, string> = {
-  month: 'This month',
-  quarter: 'This quarter',
-  year: 'This year',
-  last12: 'Last 12 months',
+  month: 'Month',
+  quarter: 'Quarter',
+  year: 'Year',
+  last12: '12 months',
 };
 
 interface Props {

@@ -10,6 +10,12 @@ import {useProfile} from '../../../services/profile';
 import {useSpend} from '../../../services/spend';
 import {formatDay} from '../../../utils/calendar-days';
 
+const WHOSE_ORDERS: Record<Role, string> = {
+  buyer: 'Your orders',
+  approver: 'Team orders',
+  admin: 'Company orders',
+};
+
 const amountOf = (cents?: number) => (cents === undefined ? '…' : formatCents(cents));
 
 function MonthCard({role}: {role: Role}) {
@@ -27,7 +33,7 @@ function MonthCard({role}: {role: Role}) {
     <StatCard
       label={data ? `${formatDay(data.to, 'MMMM')} spend` : 'Spend this month'}
       value={amountOf(data?.totalCents)}
-      note={{label: 'Orders', value: data?.orderCount.toLocaleString('en-US')}}
+      note={{label: WHOSE_ORDERS[role], value: data?.orderCount.toLocaleString('en-US')}}
       onPress={() => navigation.navigate('Spend')}
     />
   );
