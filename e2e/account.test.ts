@@ -115,7 +115,7 @@ test('a buyer reads their rules, chooses defaults for checkout and signs out a l
   await phone.tap('Close');
 
   await phone.tap(/^My buying rules/);
-  await phone.button('E-mail Test Approver').waitFor();
+  await phone.button('E-mail your approver').waitFor();
   await phone.inspect('buying-rules');
   await phone.tap(/^Default cost center/);
   await phone.tap('Lab', 'radio');

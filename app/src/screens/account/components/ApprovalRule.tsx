@@ -32,7 +32,7 @@ export function ApprovalRule(profile: Profile) {
         <Button
           variant="secondary"
           icon="mail-outline"
-          title={`E-mail ${approver.name}`}
+          title="E-mail your approver"
           onPress={() => writeTo(approver.email, mailSubject(profile))}
         />
       )}
