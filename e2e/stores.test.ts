@@ -76,10 +76,12 @@ test('with location, the map and the list select each other, and the position st
 });
 
 test('with location denied, a postal code finds the stores', async () => {
-  const {phone} = await buyerWith({'PAPER-1': 3}, {permissions: []});
+  const {phone} = await buyerWith({'PAPER-1': 3}, {});
+  // Granting nothing denies the rest, where the default would leave a prompt open.
+  await phone.context.grantPermissions([]);
   await phone.tab('Cart');
   await phone.tap('Store pickup', 'radio');
-  await phone.see('Search by ZIP or postal code');
+  await phone.see('Location is off');
   await phone.field('ZIP or postal code').fill('00000');
   await phone.see('We do not know this ZIP or postal code');
   await phone.inspect('store-picker-denied');
@@ -92,10 +94,13 @@ test('with location denied, a postal code finds the stores', async () => {
 
 test('with a store remembered, four taps lead from a product to a submitted pickup order', async () => {
   const {api, phone} = await buyerWith({}, IN_MINNEAPOLIS, {storeId: 'S1'});
-  await phone.open('shop/product?sku=STAPLER-1');
+  await phone.tab('Shop');
+  await phone.field('Search products').fill('stapler');
   await phone.see('Ready in 1 hour');
+  await phone.tap(/^Desktop Stapler/);
+  await phone.see('in stock at Downtown Test Store');
   await phone.inspect('product-pickup');
-  for (const name of ['Add to cart', 'Pick up my cart here', 'Checkout', 'Submit order']) {
+  for (const name of [/^Add to cart/, 'Pick up my cart here', 'Checkout', 'Submit order']) {
     await phone.tap(name);
   }
   await phone.see(/^Order SO-/);

@@ -8,7 +8,7 @@ import {type Bounds, MAX_ZOOM, MIN_ZOOM, TILE_AREAS} from './map-tiles';
 
 const TILE_FILTERS = {
   light: '',
-  dark: 'invert(1) hue-rotate(180deg) brightness(1.5) contrast(0.85)',
+  dark: 'invert(1) hue-rotate(180deg) brightness(1.2) opacity(0.7)',
 };
 const FILL = {position: 'absolute', inset: 0, background: 'none'} as const;
 

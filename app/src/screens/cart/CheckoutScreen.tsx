@@ -6,6 +6,7 @@ import {RetryBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
+import {CollectorRow} from '../../components/order/CollectorRow';
 import {OrderLines} from '../../components/order/OrderLines';
 import {Totals} from '../../components/order/Totals';
 import {Screen} from '../../components/Screen';
@@ -14,9 +15,11 @@ import {Skeleton} from '../../components/Skeleton';
 import {SyncFailure} from '../../components/SyncFailure';
 import {Text} from '../../components/Text';
 import {useIsOnline} from '../../context/connectivity';
-import {useAppSelector} from '../../features/store';
+import {draftChanged} from '../../features/checkout';
+import {useAppDispatch, useAppSelector} from '../../features/store';
 import {codeOf, fieldErrorsOf, isRefusal} from '../../services/api-error';
 import {useProfile} from '../../services/profile';
+import {useMyStore} from '../../services/stores';
 import {changesSince, type Seen} from './changes';
 import {Billing} from './components/Billing';
 import {Notes} from './components/Notes';
@@ -24,12 +27,15 @@ import {PickupAt} from './components/PickupAt';
 import {ShipTo} from './components/ShipTo';
 import {Shortages} from './components/Shortages';
 import {Unconfirmed} from './components/Unconfirmed';
+import {timeAtStore} from './time-at-store';
 import {useBilling} from './use-billing';
 import {useCartQuote} from './use-cart-quote';
 import {usePlaceOrder} from './use-place-order';
 
 function CheckoutForm({profile}: {profile: Profile}) {
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const store = useMyStore();
   const isUnconfirmed = useAppSelector(state => state.checkout.unconfirmed !== null);
   const collector = useAppSelector(state => state.checkout.draft.collector);
   const quoted = useCartQuote({allowPart: true});
@@ -53,8 +59,9 @@ function CheckoutForm({profile}: {profile: Profile}) {
   const changes = quote ? changesSince(seen, quote) : [];
   const errors = fieldErrorsOf(error);
   const canSubmit = isOnline && !poProblem && !isUnconfirmed && quote?.unavailable.length === 0;
+  const wasOutdated = codeOf(error) === 'quote_changed';
   const verb =
-    changes.length > 0
+    wasOutdated || changes.length > 0
       ? 'Confirm and submit'
       : quote?.needsApproval
         ? 'Submit for approval'
@@ -73,6 +80,11 @@ function CheckoutForm({profile}: {profile: Profile}) {
         <>
           <Unconfirmed place={place} />
           {isRefusal(error) && codeOf(error) !== 'invalid_input' && <RetryBanner error={error} />}
+          {wasOutdated && store && quote?.readyBy && quote.unavailable.length === 0 ? (
+            <Text variant="strong">
+              It would now be ready by {timeAtStore(quote.readyBy, store)}.
+            </Text>
+          ) : null}
           {!isOnline && (
             <Text variant="small" tone="quiet">
               Submitting needs a connection. What you typed is kept.
@@ -96,7 +108,12 @@ function CheckoutForm({profile}: {profile: Profile}) {
       <Notes tone="warning" title="Prices have changed" lines={changes} />
       {isPickup ? (
         <Section title="Pick up at">
-          <PickupAt quoted={quoted} />
+          <PickupAt quoted={quoted}>
+            <CollectorRow
+              value={collector}
+              onChange={named => dispatch(draftChanged({collector: named}))}
+            />
+          </PickupAt>
         </Section>
       ) : (
         <ShipTo addresses={profile.addresses} chosen={shipTo} error={errors.shipToId} />

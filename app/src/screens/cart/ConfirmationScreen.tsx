@@ -2,13 +2,14 @@ import {View} from 'react-native';
 import {formatCents} from '@supply/contract/money';
 import {formatPlace} from '@supply/contract/profile';
 import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
+import {Card, RowGroup} from '../../components/Card';
+import {IconTile} from '../../components/Icon';
 import {Loaded} from '../../components/Loaded';
 import {PickupProgress} from '../../components/order/PickupProgress';
 import {StatusChip} from '../../components/order/StatusChip';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import type {ScreenProps} from '../../navigation/params';
 import {useAppNavigation} from '../../navigation/use-app-navigation';
 import {useOrder} from '../../services/orders';
@@ -23,10 +24,14 @@ export function ConfirmationScreen({route: {params}}: ScreenProps<'Confirmation'
   return (
     <Screen
       footer={
-        <>
-          <Button title="View order" onPress={() => navigation.replace('Order', params)} />
-          <Button variant="secondary" title="Done" onPress={done} />
-        </>
+        <View className="flex-row flex-wrap gap-2">
+          <Button className="grow" variant="secondary" title="Done" onPress={done} />
+          <Button
+            className="grow"
+            title="View order"
+            onPress={() => navigation.replace('Order', params)}
+          />
+        </View>
       }>
       <Loaded query={query}>
         {order => {
@@ -34,21 +39,25 @@ export function ConfirmationScreen({route: {params}}: ScreenProps<'Confirmation'
           const isPickup = order.fulfillment === 'pickup';
           return (
             <>
-              <EmptyState
-                icon={waits ? 'hourglass-outline' : 'checkmark-circle-outline'}
-                tone={waits ? 'warning' : 'good'}
-                title={`Order ${order.number}`}
-                message={
-                  waits
-                    ? `It needs approval from ${order.approverName}. We will tell you the decision.`
-                    : isPickup
-                      ? 'Thank you. We will tell you when it is at the counter.'
-                      : 'Thank you. We will tell you as it moves along.'
-                }>
-                <View className="mt-1">
-                  <StatusChip status={order.status} />
+              <Card>
+                <View className="flex-row items-center gap-3">
+                  <IconTile
+                    name={waits ? 'hourglass-outline' : 'checkmark-circle'}
+                    tone={waits ? 'warning' : 'good'}
+                  />
+                  <View className="flex-1 gap-1">
+                    <Text role="heading" variant="heading">
+                      Order {order.number}
+                    </Text>
+                    <StatusChip status={order.status} />
+                  </View>
                 </View>
-              </EmptyState>
+                <Text tone="quiet">
+                  {waits
+                    ? `It needs approval from ${order.approverName}. We will tell you the decision.`
+                    : 'Thank you. We will tell you as it moves along.'}
+                </Text>
+              </Card>
               <RowGroup>
                 <Row
                   icon={isPickup ? 'storefront-outline' : 'location-outline'}

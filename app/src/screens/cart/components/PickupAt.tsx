@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import type {Quote} from '@supply/contract/checkout';
-import {formatReadyBy, hoursToday, wallClock} from '@supply/contract/store-hours';
+import {hoursToday} from '@supply/contract/store-hours';
 import {formatStoreAddress, type Store} from '@supply/contract/stores';
 import {RowGroup} from '../../../components/Card';
 import {FieldError} from '../../../components/Field';
@@ -9,12 +9,11 @@ import {useIsOnline} from '../../../context/connectivity';
 import {useAppNavigation} from '../../../navigation/use-app-navigation';
 import {fieldErrorsOf} from '../../../services/api-error';
 import {useStore} from '../../../services/stores';
+import {timeAtStore} from '../time-at-store';
 import type {CartQuote} from '../use-cart-quote';
 
 function PromiseRow({store, quote, readyBy}: {store: Store; quote: Quote; readyBy: string}) {
-  const now = new Date();
-  const isOtherZone = wallClock(now, store.timeZone).getUTCHours() !== now.getHours();
-  const when = formatReadyBy(readyBy, store.timeZone, now) + (isOtherZone ? ' store time' : '');
+  const when = timeAtStore(readyBy, store);
   return quote.needsApproval ? (
     <Row
       icon="hourglass-outline"
@@ -27,7 +26,7 @@ function PromiseRow({store, quote, readyBy}: {store: Store; quote: Quote; readyB
       icon="time-outline"
       tone="good"
       title={`Ready by ${when}`}
-      detail={hoursToday(store, now)}
+      detail={hoursToday(store, new Date())}
     />
   );
 }
