@@ -11,11 +11,11 @@ export async function fakeCamera() {
   const folder = mkdtempSync(join(tmpdir(), 'supply-camera-'));
   const file = join(folder, 'frame.y4m');
 
-  /** Puts a picture (a file or its bytes) in the middle of the frame. */
+  /** Scales a picture (a file or its bytes) to fit the frame. */
   async function pointAt(picture) {
     const luma = await sharp(picture)
       .flatten({background: 'white'})
-      .resize(WIDTH, HEIGHT, {fit: 'contain', background: 'white', withoutEnlargement: true})
+      .resize(WIDTH, HEIGHT, {fit: 'contain', background: 'white'})
       .greyscale()
       .raw()
       .toBuffer();

@@ -11,8 +11,10 @@ afterAll(camera.remove);
 const phoneOf = await phonesForFile(server, camera.browserArgs);
 const ALLOWED = {permissions: ['camera']};
 
-const hold = async (bcid, text) =>
-  camera.pointAt(await bwipjs.toBuffer({bcid, text, scale: 3, includetext: true}));
+const hold = async (bcid, text, look = {}) =>
+  camera.pointAt(
+    await bwipjs.toBuffer({bcid, text, scale: 3, includetext: true, padding: 80, ...look}),
+  );
 
 test('EAN-13, UPC-A, Code 128 and QR each add their item, once', async () => {
   const company = await server.newCompany();
@@ -50,6 +52,13 @@ test('EAN-13, UPC-A, Code 128 and QR each add their item, once', async () => {
     'CHAIR-1': 1,
     'COFFEE-1': 1,
   });
+});
+
+test('faint bars on a dim label are read', async () => {
+  const phone = await phoneOf((await server.newCompany()).emails.buyer, ALLOWED);
+  await hold('upca', '040000000013', {barcolor: '505050', backgroundcolor: '686868', padding: 40});
+  await phone.tap(/^Scan/);
+  await phone.see('Copy Paper');
 });
 
 test('an address is looked up but never opened, and leaving frees the camera', async () => {

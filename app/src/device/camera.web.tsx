@@ -22,11 +22,11 @@ async function readCodes(
     signal.throwIfAborted();
     video.srcObject = stream;
     const [{createDecoder}] = await Promise.all([import('./camera-decoder.web'), video.play()]);
-    const decoder = await createDecoder();
+    const decode = await createDecoder(video);
     while (stream.active) {
-      const codes = await decoder.detect(video);
+      const codes = await decode();
       signal.throwIfAborted();
-      onCodes(codes.map(({rawValue}) => rawValue));
+      onCodes(codes);
       await new Promise(resolve => setTimeout(resolve, PAUSE_BETWEEN_FRAMES_MS));
     }
     throw new Error('The camera stopped.');
