@@ -1,6 +1,7 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {checkMultiple, openSettings, requestMultiple} from 'react-native-permissions';
+import {labelUrlOf} from '@supply/contract/printer-labels';
 import {eventually} from '../../testing/client';
 import {navigationRef} from '../src/navigation/navigation-ref';
 import {createHeldCodes, OUT_OF_VIEW_MS} from '../src/screens/scanner/held-codes';
@@ -115,6 +116,14 @@ test('for the finder, a cartridge goes back there instead of opening the sheet',
     expect(navigationRef.getCurrentRoute()).toMatchObject({name: 'Finder', params: {q: 'TONER-K'}}),
   );
   await seeNo('Quick add');
+});
+
+test("a printer's label opens that printer, even offline", async () => {
+  const id = '0b0e7c52-5c0c-4b6e-9d57-3f1f4f1f8a10';
+  await openScanner();
+  await setOffline(true);
+  await show(labelUrlOf(program.url, id));
+  expect(navigationRef.getCurrentRoute()).toMatchObject({name: 'SavedPrinter', params: {id}});
 });
 
 test('a code counts again only after it has been out of view', () => {
