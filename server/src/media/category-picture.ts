@@ -1,7 +1,8 @@
 import {CATEGORY_SEPARATOR} from '@supply/contract/products';
 
 /** The beginnings of words that call for each drawing. The first match wins, so narrow ones lead. */
-const BEGINNINGS = {
+export const CATEGORY_WORDS = {
+  'ink-set': 'ink (&|and) toner',
   drum: 'drum|imaging',
   maintenance: 'maintenance|fuser|waste toner',
   ribbon: 'ribbon',
@@ -62,7 +63,7 @@ const BEGINNINGS = {
   spray: 'clean|janitor|disinfect|facilit',
 };
 
-const RULES = Object.entries(BEGINNINGS).map(([drawing, beginnings]) => ({
+const RULES = Object.entries(CATEGORY_WORDS).map(([drawing, beginnings]) => ({
   drawing,
   pattern: new RegExp(`\\b(${beginnings})`, 'i'),
 }));

@@ -15,12 +15,13 @@ export function ProductImage({url = '', size = 'list'}: {url?: string; size?: ke
   const side = SIDES[size];
   const uri = addressOf(url, size === 'detail' ? 'detail' : 'list');
   const [failedUri, setFailedUri] = useState('');
+  const isMissing = uri === '' || uri === failedUri;
   return (
     <View
       aria-hidden
-      className="items-center justify-center self-start overflow-hidden rounded-xl bg-raised"
+      className={`items-center justify-center self-start overflow-hidden rounded-xl ${isMissing ? 'bg-raised' : ''}`}
       style={{width: side, height: side}}>
-      {uri === '' || uri === failedUri ? (
+      {isMissing ? (
         <Icon name="cube-outline" size={side / 2} />
       ) : (
         <Image
