@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import {placeOrder} from '../testing/client';
 import {serverForFile} from '../testing/server-for-file';
+import {fillCart} from '../testing/stores';
 import {phonesForFile} from './phones-for-file';
 
 const server = await serverForFile();
@@ -57,4 +58,60 @@ test('a colleague is named to collect, and the pass opens offline', async () => 
   await counter.field('Pickup code').fill(code.toLowerCase());
   await counter.field('Pickup code').press('Enter');
   await counter.see('No open orders');
+});
+
+test.each([
+  ['granted', {permissions: ['geolocation'], geolocation: {latitude: 44.97, longitude: -93.27}}],
+  ['denied', {permissions: []}],
+])(
+  'with location %s, a cart goes through approval and the counter to picked up',
+  async (location, options) => {
+    const company = await server.newCompany();
+    await fillCart(await company.signIn('buyer'), {'PAPER-1': 3});
+    const buyer = await phoneOf(company.emails.buyer, options);
+    await buyer.tab('Cart');
+    await buyer.tap('Store pickup', 'radio');
+    if (location === 'denied') {
+      await buyer.field('ZIP or postal code').fill('55402');
+    }
+    await buyer.tap('Pick up at Downtown Test Store');
+    await buyer.tap('Checkout');
+    await buyer.tap('Submit for approval');
+    await buyer.tap('View order');
+    await buyer.see('The hour starts on approval');
+
+    const approver = await phoneOf(company.emails.approver);
+    await approver.tap('1 order to approve');
+    await approver.see('Urgent: store pickup');
+    await approver.tap(/^Approve SO-/);
+    await approver.see('All caught up');
+
+    const counter = await openCounter();
+    await counter.tap(/^Ready SO-/);
+    await buyer.tap('Show pickup pass');
+    await counter.field('Pickup code').fill(await buyer.text(/^[A-Z\d]{6}$/).textContent());
+    await counter.tap('Hand over');
+    await buyer.see(/^Picked up$/);
+  },
+);
+
+test("can't fill tells the buyer why and offers the same cart at another store", async () => {
+  const company = await server.newCompany();
+  await placeOrder(await company.signIn('buyer'), {'PEN-1': 2}, {storeId: 'S1'});
+  const counter = await openCounter();
+  await counter.tap(/^Can't fill/);
+  await counter.tap('Gel Pens', 'checkbox');
+  await counter.inspect('counter-cannot-fill');
+  await counter.tap(/^Cancel SO-/);
+  await counter.see('No open orders');
+
+  const buyer = await phoneOf(company.emails.buyer);
+  await buyer.tap(/^SO-/);
+  await buyer.see('Downtown Test Store turned out not to have: Gel Pens');
+  await buyer.inspect('order-not-filled');
+  await buyer.tap('Find another store');
+  await buyer.field('ZIP or postal code').fill('55402');
+  await buyer.tap(/^Mall Test Store(?! on the map)/, 'radio');
+  await buyer.tap('Pick up at Mall Test Store');
+  expect(await buyer.field('Quantity of Gel Pens').inputValue()).toBe('2');
 });

@@ -1,11 +1,11 @@
 import {useState} from 'react';
+import {matching, SEARCHABLE_FROM} from '../utils/choice-search';
 import {RowGroup} from './Card';
 import {Row} from './Row';
 import {SearchBar} from './SearchBar';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
-const SEARCHABLE_FROM = 8;
 const MAX_SHOWN = 50;
 
 export interface Choice<Value> {
@@ -25,10 +25,7 @@ interface Props<Value> {
 /** Picks one of any number of choices, with search when there are many. */
 export function ChoiceSheet<Value>({title, choices, value, onChoose, onClose}: Props<Value>) {
   const [query, setQuery] = useState('');
-  const words = query.toLowerCase().split(/\s+/);
-  const matches = choices.filter(choice =>
-    words.every(word => `${choice.title} ${choice.detail ?? ''}`.toLowerCase().includes(word)),
-  );
+  const matches = matching(choices, query);
   return (
     <Sheet title={title} onClose={onClose}>
       {choices.length >= SEARCHABLE_FROM && (

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {usePullToRefresh} from '../hooks/use-pull-to-refresh';
 import {FloatingCart} from './FloatingCart';
 
@@ -37,6 +37,8 @@ export function Screen({
   return (
     <ScreenFrame {...frame}>
       <ScrollView
+        // Lets a keyboard scroll a page that has no control on it.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerClassName={`gap-4 ${paddingFor(frame.shopping)}`}>

@@ -11,16 +11,16 @@ import {queryClient} from './query-client';
 
 const RENEW_EARLY_MS = 30 * SECOND;
 
-let held: (Tokens & {renewAt: number}) | undefined;
+let held: (Tokens & {userId: string; renewAt: number}) | undefined;
 let refreshing: Promise<string> | undefined;
 
 const claimsOf = (tokens: Tokens) =>
   jwtDecode<{sub: string; iat: number; exp: number}>(tokens.accessToken);
 
 async function keep(tokens: Tokens) {
-  const {iat, exp} = claimsOf(tokens);
+  const {sub, iat, exp} = claimsOf(tokens);
   // Counted from now, because the phone's clock need not agree with the server's.
-  held = {...tokens, renewAt: Date.now() + (exp - iat) * SECOND - RENEW_EARLY_MS};
+  held = {...tokens, userId: sub, renewAt: Date.now() + (exp - iat) * SECOND - RENEW_EARLY_MS};
   await writeTokens(tokens);
 }
 
@@ -54,7 +54,8 @@ async function refresh() {
 
 /** A usable access token other than `refused`. Calls that need a new one share one refresh. */
 export async function accessToken(refused?: string) {
-  if (held && held.accessToken !== refused && Date.now() < held.renewAt) {
+  const {userId} = store.getState().session;
+  if (held?.userId === userId && held.accessToken !== refused && Date.now() < held.renewAt) {
     return held.accessToken;
   }
   refreshing ??= withLock('refresh', refresh).finally(() => (refreshing = undefined));

@@ -20,6 +20,7 @@ import {CancelOrder} from './components/CancelOrder';
 import {OrderSummary} from './components/OrderSummary';
 import {Reorder} from './components/Reorder';
 import {Shipments} from './components/Shipments';
+import {TryElsewhere} from './components/TryElsewhere';
 
 export function OrderScreen({route}: ScreenProps<'Order'>) {
   const query = useOrder(route.params.id);
@@ -35,6 +36,7 @@ export function OrderScreen({route}: ScreenProps<'Order'>) {
           <>
             <OrderSummary order={order} />
             {toDecide && <RequesterSpend order={order} />}
+            {order.shortSkus && order.userId === user?.id && <TryElsewhere order={order} />}
             <PickupProgress order={order} />
             <Shipments order={order} />
             <Section title="Items">

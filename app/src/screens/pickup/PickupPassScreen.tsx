@@ -1,4 +1,3 @@
-import {Linking} from 'react-native';
 import {STATUS_LABELS} from '@supply/contract/order-states';
 import type {Order} from '@supply/contract/orders';
 import {formatPlace} from '@supply/contract/profile';
@@ -16,9 +15,11 @@ import {Text} from '../../components/Text';
 import type {ScreenProps} from '../../navigation/params';
 import {changeCollector, useOrder} from '../../services/orders';
 import {useStore} from '../../services/stores';
+import {dial} from '../../utils/contact';
 
 function Pass({order, code}: {order: Order; code: string}) {
   const store = useStore(order.storeId).data;
+  const phone = store?.phone;
   return (
     <>
       <Card className="items-center">
@@ -48,12 +49,12 @@ function Pass({order, code}: {order: Order; code: string}) {
               .join('\n')}
           />
         )}
-        {!!store?.phone && (
+        {!!phone && (
           <Row
             icon="call-outline"
             title="Call the store"
-            detail={store.phone}
-            onPress={() => void Linking.openURL(`tel:${store.phone?.replace(/[^\d+]/g, '')}`)}
+            detail={phone}
+            onPress={() => dial(phone)}
           />
         )}
         <CollectorRow
