@@ -69,12 +69,13 @@ test.each([
     const company = await server.newCompany();
     await fillCart(await company.signIn('buyer'), {'PAPER-1': 3});
     const buyer = await phoneOf(company.emails.buyer, options);
+    await buyer.context.grantPermissions(options.permissions);
     await buyer.tab('Cart');
     await buyer.tap('Store pickup', 'radio');
     if (location === 'denied') {
       await buyer.field('ZIP or postal code').fill('55402');
     }
-    await buyer.tap('Pick up at Downtown Test Store');
+    await buyer.tap('Pick up here: Downtown Test Store');
     await buyer.tap('Checkout');
     await buyer.tap('Submit for approval');
     await buyer.tap('View order');
@@ -112,6 +113,6 @@ test("can't fill tells the buyer why and offers the same cart at another store",
   await buyer.tap('Find another store');
   await buyer.field('ZIP or postal code').fill('55402');
   await buyer.tap(/^Mall Test Store(?! on the map)/, 'radio');
-  await buyer.tap('Pick up at Mall Test Store');
+  await buyer.tap('Pick up here: Mall Test Store');
   expect(await buyer.field('Quantity of Gel Pens').inputValue()).toBe('2');
 });
