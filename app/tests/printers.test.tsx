@@ -42,7 +42,8 @@ test('a near model opens only once confirmed, and a set names the color that it 
   await openApp(company.emails.buyer);
   await tap(/^Ink and toner finder/);
   await type('Printer or cartridge number', `${brand} 1320dx`);
-  await tap(/ColorPress 1320\b.*Not an exact match/);
+  await see('Not an exact match');
+  await tap(`${brand} ColorPress 1320`);
   await seeNo('Full set');
   await tap('Yes, show its cartridges');
   await see('Nothing in stock covers yellow.');

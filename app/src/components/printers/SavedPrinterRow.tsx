@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {nameOfPrinter} from '@supply/contract/printers';
 import {useAppNavigation} from '../../navigation/use-app-navigation';
 import type {KnownPrinter} from '../../services/printers';
-import {formatDate} from '../../utils/dates';
+import {formatAge} from '../../utils/dates';
 import {Button} from '../Button';
 import {Icon, IconTile} from '../Icon';
 import {Text} from '../Text';
@@ -44,7 +44,7 @@ export function SavedPrinterRow({printer}: {printer: KnownPrinter}) {
           {lastOrder && first && (
             <Text variant="caption" tone="quiet" numberOfLines={2}>
               {first.product.partNumber ?? first.product.name}
-              {more.length > 0 && ` +${more.length}`} · {formatDate(lastOrder.at)}
+              {more.length > 0 && ` +${more.length}`}, {formatAge(lastOrder.at)}
             </Text>
           )}
         </View>

@@ -4,11 +4,16 @@ import {describePrinter, ReorderButton} from '../../components/printers/SavedPri
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/params';
-import {useSavedPrinter} from '../../services/printers';
+import {type KnownPrinter, useSavedPrinter} from '../../services/printers';
 import {formatDate} from '../../utils/dates';
 import {EditPrinter} from './components/EditPrinter';
 import {LoadedPrinter} from './components/LoadedPrinter';
 import {Supplies} from './components/Supplies';
+
+const lastPartsOf = (printer: KnownPrinter) =>
+  lastOrderedFor(printer)
+    .map(({product}) => product.partNumber ?? product.name)
+    .join(', ');
 
 export function SavedPrinterScreen({navigation, route}: ScreenProps<'SavedPrinter'>) {
   const found = useSavedPrinter(route.params.id);
@@ -26,10 +31,8 @@ export function SavedPrinterScreen({navigation, route}: ScreenProps<'SavedPrinte
               />
               {printer.lastOrder && (
                 <Row
-                  title={`Last ordered ${formatDate(printer.lastOrder.at)}`}
-                  detail={lastOrderedFor(printer)
-                    .map(({product}) => product.partNumber ?? product.name)
-                    .join(', ')}
+                  title="Last ordered"
+                  detail={`${formatDate(printer.lastOrder.at)} · ${lastPartsOf(printer)}`}
                   trailing={<ReorderButton printer={printer} />}
                 />
               )}
