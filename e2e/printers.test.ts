@@ -24,10 +24,10 @@ test('from a typed model to a full set in the cart', async () => {
   await phone.tap('No, keep looking');
   await phone.tap('Back');
 
-  await phone.field('Printer or cartridge number').fill('cp 41');
+  await phone.field('Model or cartridge number').fill('cp 41');
   await phone.see('CP-41C Cyan Toner');
   await phone.inspect('finder-cartridges');
-  await phone.field('Printer or cartridge number').fill('colorpres1320');
+  await phone.field('Model or cartridge number').fill('colorpres1320');
   await phone.tap(/ColorPress 1320 9 supplies/);
   await phone.tap('High yield', 'radio');
   await phone.inspect('printer');

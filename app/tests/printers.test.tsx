@@ -41,7 +41,7 @@ test('a near model opens only once confirmed, and a set names the color that it 
   await change('CP-41Y', {stock: '0'});
   await openApp(company.emails.buyer);
   await tap(/^Ink and toner finder/);
-  await type('Printer or cartridge number', `${brand} 1320dx`);
+  await type('Model or cartridge number', `${brand} 1320dx`);
   await see('Not an exact match');
   await tap(`${brand} ColorPress 1320`);
   await seeNo('Full set');
@@ -74,7 +74,7 @@ test('the cart says when a cartridge is for none of the printers, and still chec
   await save(await company.signIn('approver'), {nickname: 'Copy room', shared: true});
   await openApp(company.emails.buyer);
   await tap(/^Ink and toner finder/);
-  await type('Printer or cartridge number', sku('MO-90'));
+  await type('Model or cartridge number', sku('MO-90'));
   await see(/^Fits .* ColorPress 1320n$/);
   await tap('Add MO-90 Black Toner to cart');
   await openTab('Cart');

@@ -9,11 +9,7 @@ import {
 } from './supplies';
 
 /** Inks that a printer takes in place of a process color, rather than beside it. */
-const STAND_INS: Record<string, RegExp> = {
-  black: /^(photo|matte|pigment) black$/,
-  cyan: /^pigment cyan$/,
-  magenta: /^(vivid|pigment) magenta$/,
-};
+const STAND_IN = /^(pigment |(photo|matte) (?=black))/;
 
 const inkAndToner = (groups: readonly SupplyGroup[]) =>
   suppliesIn(groups.filter(group => group.kind !== 'other'));
@@ -23,7 +19,7 @@ export function colorsNeeded(groups: readonly SupplyGroup[]) {
   const listed = [...new Set(inkAndToner(groups).flatMap(supply => supply.colors))];
   const unlisted = listed.some(color => CMY.includes(color))
     ? ['black', ...CMY].filter(
-        color => !listed.some(other => other === color || STAND_INS[color]?.test(other)),
+        color => !listed.some(other => other.replace(STAND_IN, '') === color),
       )
     : [];
   return [...listed, ...unlisted].sort(compareColors);

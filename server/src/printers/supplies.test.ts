@@ -33,6 +33,7 @@ describe('groups', () => {
       listed('tri', 'Tri-colour'),
       listed('pc', 'Cyan', {name: 'BCI-6PC Photo Cyan'}),
       listed('lm', 'Light magenta'),
+      listed('vlm', 'Vivid light magenta'),
       listed('y1', 'yellow'),
       listed('y2', ' Yellow'),
       listed('k', null, {name: 'Black Toner'}),
@@ -41,7 +42,7 @@ describe('groups', () => {
     expect(groups.map(({title, supplies}) => `${title}: ${skusOf(supplies)}`)).toEqual([
       'Black: k',
       'Yellow: y1 y2',
-      'Light magenta: lm',
+      'Light magenta: lm vlm',
       'Photo cyan: pc',
       'Tri-color: cmy tri',
       'Multi-color: cmyk',

@@ -15,7 +15,7 @@ export interface SupplyColumns {
   original: boolean | null;
 }
 
-const COLOR_IN_NAME = /\b((?:(?:photo|light|matte|vivid) )*)(black|cyan|magenta|yellow|gray)\b/g;
+const COLOR_IN_NAME = /\b((?:(?:photo|light|matte) )*)(black|cyan|magenta|yellow|gray)\b/g;
 const TRI_COLOR = /\b(tri.?color|cmy)\b/;
 const ALL_FOUR = /\bcmyk\b/;
 const WASTE_PART = /\b(waste|collector)\b/i;
@@ -27,8 +27,14 @@ const COUNTED =
 /** HP numbers its high-yield toners 26X, which is no count. */
 const X_NUMBER = /\b\d{2,}x\b/gi;
 
+/** Epson's "vivid magenta" takes the place of magenta, so the two are one color. */
 const plain = (words: string) =>
-  words.toLowerCase().replaceAll('colour', 'color').replaceAll('grey', 'gray').replace(/\s+/g, ' ');
+  words
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replaceAll('colour', 'color')
+    .replaceAll('grey', 'gray')
+    .replaceAll('vivid ', '');
 
 function colorsIn(word: string) {
   if (ALL_FOUR.test(word)) {

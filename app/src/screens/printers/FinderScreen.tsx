@@ -20,7 +20,7 @@ export function FinderScreen({navigation, route: {params}}: ScreenProps<'Finder'
       top={
         <View className="flex-row gap-2">
           <SearchBar
-            label="Printer or cartridge number"
+            label="Model or cartridge number"
             value={text}
             onChangeText={setText}
             className="flex-1"

@@ -14,10 +14,10 @@ import {SupplyRow} from './SupplyRow';
 
 const FILTERED_FROM = 3;
 
-/** A heading where the yield changes, and a line between supplies of one yield. */
+/** A heading where the yield changes, else a line. A color sold in one size gets no heading. */
 function Divider({supplies, index}: {supplies: Supply[]; index: number}) {
   const tier = supplies[index]?.yieldTier;
-  const hasTiers = supplies.some(({yieldTier}) => yieldTier);
+  const hasTiers = supplies.some(({yieldTier}) => yieldTier && yieldTier !== 'standard');
   if (hasTiers && tier !== supplies[index - 1]?.yieldTier) {
     return (
       <View className="bg-raised px-3 py-1.5">
