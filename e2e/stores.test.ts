@@ -55,7 +55,7 @@ test('with location, the map and the list select each other, and the position st
   await phone.button('Lakefront Test Store on the map').waitFor();
 
   await phone.tap(/^Downtown/, 'radio');
-  await phone.tap('Pick up at Downtown Test Store');
+  await phone.tap('Pick up here: Downtown Test Store');
   await phone.see('Downtown Test Store is short of 1 item');
   await phone.see('Switch to Mall Test Store');
   await phone.inspect('cart-missing');
@@ -87,7 +87,7 @@ test('with location denied, a postal code finds the stores', async () => {
   await phone.inspect('store-picker-denied');
   await phone.field('ZIP or postal code').fill('55420-1234');
   await phone.see('Near Minneapolis, MN 55420');
-  await phone.tap('Pick up at Mall Test Store');
+  await phone.tap('Pick up here: Mall Test Store');
   await phone.see('The hour starts on approval');
   await phone.inspect('cart-pickup');
 });

@@ -30,7 +30,7 @@ function tamperWith(path, change) {
 test('check 7: a stocked cart is picked up, and shows its code once the store confirms', async () => {
   const {buyer, orders} = await openCart({'PAPER-1': 1, 'PEN-1': 2});
   await tap('Store pickup', 'radio');
-  await tap('Pick up at Downtown Test Store');
+  await tap('Pick up here: Downtown Test Store');
   await tap(/^Checkout/);
   await see(/^Ready by/);
   await tap(/^You collect/);
@@ -54,7 +54,7 @@ test('check 7: a stocked cart is picked up, and shows its code once the store co
 test('check 8: a line that the store lacks is listed and disables pickup', async () => {
   await openCart({'PEN-1': 1, 'COFFEE-1': 2});
   await tap('Store pickup', 'radio');
-  await tap('Pick up at Downtown Test Store');
+  await tap('Pick up here: Downtown Test Store');
   await see('Downtown Test Store is short of 1 item');
   await see('Has 0 of 2');
   expect(screen.getAllByText('Ground Coffee, Medium Roast')).toHaveLength(2);
@@ -115,7 +115,7 @@ test('postal search takes over when location is denied or slow, and a pin select
   await tap('Use my location');
   await see(/^We could not find you/);
   await type('ZIP or postal code', '55420');
-  await control('Pick up at Mall Test Store');
+  await control('Pick up here: Mall Test Store');
   fireEvent.press(await screen.findByLabelText('Downtown Test Store on the map'));
   expect(await control(/^Downtown Test Store/, 'radio')).toBeChecked();
 });

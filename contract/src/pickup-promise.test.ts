@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {formatMiles, milesBetween} from './distance';
 import {readyBy} from './pickup-promise';
-import {formatReadyBy, hoursInWords, hoursToday, promiseInWords, wallClock} from './store-hours';
+import {
+  formatReadyBy,
+  hoursInWords,
+  hoursToday,
+  promiseInWords,
+  momentOf,
+  wallClock,
+} from './store-hours';
 
 const weekday = {opens: 600, closes: 1290};
 const chicago = {
@@ -62,8 +69,16 @@ test('the wall clock agrees with the time zone library', () => {
       expect(wallClock(moment, zone).toISOString().slice(0, 16)).toBe(
         new TZDate(moment, zone).toISOString().slice(0, 16),
       );
+      const wall = wallClock(moment, zone);
+      expect(wallClock(momentOf(wall, zone), zone)).toEqual(wall);
     }),
-    {seed: 5, examples: [[new Date('2027-01-06T06:05Z'), 'America/Chicago']]},
+    {
+      seed: 5,
+      examples: ['2027-01-06T06:05Z', '2027-03-14T08:00Z', '2027-11-07T08:00Z'].map(at => [
+        new Date(at),
+        'America/Chicago',
+      ]),
+    },
   );
 });
 

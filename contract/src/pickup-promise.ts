@@ -1,5 +1,4 @@
-import {TZDate} from '@date-fns/tz';
-import {MINUTES_PER_DAY, spanOn, type StoreSchedule, wallClock} from './store-hours';
+import {MINUTES_PER_DAY, momentOf, spanOn, type StoreSchedule, wallClock} from './store-hours';
 import {DAY, MINUTE, shifted} from './time';
 
 const PICKING_MS = 60 * MINUTE;
@@ -16,12 +15,12 @@ function openingOn(store: StoreSchedule, wall: Date) {
   // Midnight is no closing time for a store whose next day starts then.
   const next = span.closes === MINUTES_PER_DAY ? spanOn(store, shifted(wall, DAY)) : null;
   const closes = span.closes + (next?.opens === 0 ? next.closes : 0);
-  const date = [wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate()] as const;
-  const at = (minutes: number) => new Date(+new TZDate(...date, 0, minutes, store.timeZone));
+  const midnight = new Date(Math.floor(wall.getTime() / DAY) * DAY);
+  const at = (minutes: number) => momentOf(shifted(midnight, minutes * MINUTE), store.timeZone);
   return {opens: at(span.opens), closes: at(closes)};
 }
 
-/** Null for a store that does not open in the next two months. The app takes it from the server. */
+/** Null for a store that does not open in the next two months. */
 export function readyBy(store: StoreSchedule, submittedAt: Date) {
   const today = wallClock(submittedAt, store.timeZone);
   for (let daysAhead = 0; daysAhead < DAYS_TO_LOOK_AHEAD; daysAhead++) {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {DAY, HOUR} from './time';
+import {DAY, HOUR, shifted} from './time';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -41,6 +41,12 @@ export function wallClock(moment: Date | string, timeZone: string) {
   const [month = 1, day, year = 0, hour = 0, minute] = numbers.map(Number);
   // Without AM and PM, en-US calls the hour after midnight 24.
   return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+/** The reverse of `wallClock`. The second step corrects a guess made across a change of the clocks. */
+export function momentOf(wall: Date, timeZone: string) {
+  const improve = (guess: Date) => shifted(guess, +wall - +wallClock(guess, timeZone));
+  return improve(improve(wall));
 }
 
 const weekdayOf = (wall: Date) => (wall.getUTCDay() + 6) % 7;

@@ -4,11 +4,11 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {createPortal} from 'react-dom';
 import {useScheme} from '../context/theme';
 import {type MapViewProps, type Pin, PIN_POINTS, PinMark} from './map-pin';
-import {type Bounds, MAX_ZOOM, MIN_ZOOM, TILE_AREAS} from './map-tiles';
+import {type Bounds, DRAWN_BOUNDS, MAX_ZOOM, MIN_ZOOM, TILE_AREAS} from './map-tiles';
 
 const TILE_FILTERS = {
   light: '',
-  dark: 'invert(1) hue-rotate(180deg) brightness(1.2) opacity(0.7)',
+  dark: 'invert(0.9) hue-rotate(180deg) saturate(1.8) brightness(1.3)',
 };
 const FILL = {position: 'absolute', inset: 0, background: 'none'} as const;
 
@@ -19,6 +19,8 @@ function createMap(element: HTMLElement) {
   const map = L.map(element, {
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
+    maxBounds: cornersOf(DRAWN_BOUNDS),
+    maxBoundsViscosity: 1,
     zoomSnap: 0.5,
     zoomControl: false,
     attributionControl: false,

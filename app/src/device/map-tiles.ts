@@ -21,6 +21,16 @@ export const TILE_POINTS = 256;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = Math.max(...TILES.levels.map(level => level.maxZoom)) + 3;
 
+const edges = (side: 0 | 1 | 2 | 3) => TILE_AREAS.map(area => area.bounds[side]);
+
+/** The map cannot be dragged out of this. */
+export const DRAWN_BOUNDS: Bounds = [
+  Math.min(...edges(0)),
+  Math.min(...edges(1)),
+  Math.max(...edges(2)),
+  Math.max(...edges(3)),
+];
+
 export const contains = ([west, south, east, north]: Bounds, {lat, lng}: Point) =>
   lng >= west && lng <= east && lat >= south && lat <= north;
 

@@ -5,7 +5,7 @@ import {
   type StyleSpecification,
 } from '@maplibre/maplibre-react-native';
 import {type MapViewProps, PinMark} from './map-pin';
-import {MAX_ZOOM, MIN_ZOOM, TILE_AREAS, TILE_POINTS} from './map-tiles';
+import {DRAWN_BOUNDS, MAX_ZOOM, MIN_ZOOM, TILE_AREAS, TILE_POINTS} from './map-tiles';
 
 const STYLE: StyleSpecification = {
   version: 8,
@@ -47,6 +47,7 @@ export function MapView({frame, pins, onPressPin, onMoved}: MapViewProps) {
         bounds={frame}
         easing="ease"
         duration={300}
+        maxBounds={DRAWN_BOUNDS}
         minZoom={MIN_ZOOM - 1}
         maxZoom={MAX_ZOOM - 1}
       />

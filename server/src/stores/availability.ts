@@ -6,18 +6,14 @@ import type {Db} from '../platform/database/db';
 import {availableQty} from '../stock/stock';
 import {findStore} from './directory';
 
-const sellableStock = (db: Db, skus: string[]) =>
-  db
-    .selectFrom('stock')
-    .innerJoin('products', 'products.sku', 'stock.sku')
-    .where('stock.sku', '=', sql<string>`any(${skus})`)
-    .where('products.sku', '=', sql<string>`any(${skus})`)
-    .where('products.discontinued', '=', false);
-
 export async function stockAt({db, now}: Context, storeId: string, skus: string[]) {
   const checkedAt = now();
   const store = await findStore(db, storeId);
-  const rows = await sellableStock(db, skus)
+  const rows = await db
+    .selectFrom('stock')
+    .innerJoin('products', 'products.sku', 'stock.sku')
+    .where('stock.sku', '=', sql<string>`any(${skus})`)
+    .where('products.discontinued', '=', false)
     .where('stock.locationId', '=', storeId)
     .select(['stock.sku', availableQty.as('qty')])
     .execute();
@@ -38,21 +34,30 @@ const storesBySchedule = (db: Db) =>
     .select(['timeZone', 'week', 'closedDates', sql<string[]>`json_agg(id)`.as('ids')])
     .execute();
 
-/** One row per SKU: reading a row per store and SKU would take longer than finding them. */
-const stockBySku = (db: Db, skus: string[]) =>
-  sellableStock(db, skus)
-    .groupBy('stock.sku')
-    .select([
-      'stock.sku',
-      sql<string[]>`json_agg(stock.location_id)`.as('locationIds'),
-      sql<number[]>`json_agg(${availableQty})`.as('quantities'),
-    ])
-    .execute();
+/**
+ * For each line, the locations that can fill it, and those that have only some. One row per line:
+ * reading a row per store and line would take longer than finding them.
+ */
+async function holdersOf(db: Db, lines: WantedLine[]) {
+  const {rows} = await sql<{index: number; filled: string[]; partly: [string, number][]}>`
+    select line.number::int - 1 as index, holders.*
+    from unnest(${lines.map(line => line.sku)}::text[], ${lines.map(line => line.qty)}::int[])
+      with ordinality as line (sku, qty, number)
+    join products on products.sku = line.sku and not products.discontinued,
+    lateral (
+      select
+        coalesce(json_agg(location_id) filter (where ${availableQty} >= line.qty), '[]') as filled,
+        coalesce(
+          json_agg(json_build_array(location_id, line.qty - ${availableQty})) filter (where ${availableQty} < line.qty),
+          '[]') as partly
+      from stock where stock.sku = products.sku and on_hand > held
+    ) as holders`.execute(db);
+  return rows;
+}
 
 export async function availabilityOf({db, now}: Context, lines: WantedLine[]) {
   const checkedAt = now();
-  const skus = lines.map(line => line.sku);
-  const [schedules, stock] = await Promise.all([storesBySchedule(db), stockBySku(db, skus)]);
+  const [schedules, holders] = await Promise.all([storesBySchedule(db), holdersOf(db, lines)]);
   const items = schedules.flatMap(schedule => {
     const promise = readyBy(schedule, checkedAt)?.toISOString() ?? null;
     return schedule.ids.map(storeId => ({
@@ -62,15 +67,11 @@ export async function availabilityOf({db, now}: Context, lines: WantedLine[]) {
     }));
   });
   const lacksAt = new Map(items.map(item => [item.storeId, item.lacks]));
-  const stockOf = new Map(stock.map(row => [row.sku, row]));
-  lines.forEach(({sku, qty}, position) => {
-    const {locationIds = [], quantities = []} = stockOf.get(sku) ?? {};
-    locationIds.forEach((locationId, index) => {
-      const lacks = lacksAt.get(locationId);
-      if (lacks) {
-        lacks[position] = Math.max(qty - (quantities[index] ?? 0), 0);
-      }
-    });
-  });
+  for (const {index, filled, partly} of holders) {
+    // The warehouse and retired stores hold stock too, but have no entry.
+    const record = (id: string, units: number) => lacksAt.get(id)?.fill(units, index, index + 1);
+    filled.forEach(id => record(id, 0));
+    partly.forEach(([id, units]) => record(id, units));
+  }
   return {items, nextCursor: null, checkedAt: checkedAt.toISOString()};
 }

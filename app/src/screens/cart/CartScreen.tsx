@@ -41,7 +41,9 @@ export function CartScreen() {
     <ListScreen
       items={cart.lines}
       keyOf={line => line.sku}
-      renderItem={line => <CartLineCard product={line.product} qty={line.qty} />}
+      renderItem={line => (
+        <CartLineCard product={line.product} qty={line.qty} isPickup={isPickup} />
+      )}
       onRefresh={() => Promise.all([syncNow(), hasLines && query.refetch()])}
       before={
         <>

@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {type FlatList, View} from 'react-native';
+import {type FlatList, useWindowDimensions, View} from 'react-native';
+import {formatMiles} from '@supply/contract/distance';
 import {Button} from '../../components/Button';
 import {FilterChip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -18,12 +19,17 @@ import {StoreMap, STORES_IN_FRAME} from './components/StoreMap';
 import {useOrigin} from './use-origin';
 import {useWantedLines} from './use-wanted-lines';
 
+/** On a shorter screen, or with large text, the map scrolls away to leave room for the list. */
+const HEIGHT_FOR_FIXED_MAP = 640;
+
 export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'>) {
   const lines = useWantedLines(route.params);
   const whereabouts = useOrigin();
   const {origin} = whereabouts;
   const query = useStoreOffers(lines, origin);
   const myStoreId = useMyStoreId();
+  const {height, fontScale} = useWindowDimensions();
+  const isTall = height / fontScale >= HEIGHT_FOR_FIXED_MAP;
   const list = useRef<FlatList<StoreOffer>>(null);
   const [isStockedOnly, setIsStockedOnly] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
@@ -62,15 +68,17 @@ export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'
     navigation.goBack();
   };
 
+  const map = origin && query.data && (
+    <StoreMap key={originKey} {...{origin, offers, selected}} onSelect={selectOnMap} />
+  );
+
   return (
     <ListScreen
       listRef={list}
       top={
         <>
           <OriginSearch {...whereabouts} />
-          {origin && query.data && (
-            <StoreMap key={originKey} {...{origin, offers, selected}} onSelect={selectOnMap} />
-          )}
+          {isTall && map}
         </>
       }
       items={items}
@@ -87,6 +95,7 @@ export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'
       onRefresh={query.refetch}
       before={
         <>
+          {!isTall && map}
           {!whereabouts.isSearch && <LocationNotice status={whereabouts.positionStatus} />}
           {origin && (
             <View className="-my-1 flex-row items-center gap-2 pl-1">
@@ -120,12 +129,23 @@ export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'
       }
       footer={
         selected && (
-          <Button
-            icon="storefront-outline"
-            title={`Pick up at ${selected.name}`}
-            disabled={!selected.readyBy}
-            onPress={() => choose(selected)}
-          />
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text variant="title" numberOfLines={1}>
+                {selected.name}
+              </Text>
+              <Text variant="small" tone="quiet" numberOfLines={1}>
+                {formatMiles(selected.miles)} away
+              </Text>
+            </View>
+            <Button
+              className="max-w-[60%]"
+              title="Pick up here"
+              label={`Pick up here: ${selected.name}`}
+              disabled={!selected.readyBy}
+              onPress={() => choose(selected)}
+            />
+          </View>
         )
       }
     />

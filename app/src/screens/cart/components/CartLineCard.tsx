@@ -8,7 +8,14 @@ import {Text} from '../../../components/Text';
 import {setCartQty} from '../../../services/cart';
 import {showToast} from '../../../utils/toasts';
 
-export const CartLineCard = memo(({product, qty}: {product: Product; qty: number}) => {
+interface Props {
+  product: Product;
+  qty: number;
+  /** The warehouse's stock is beside the point then. */
+  isPickup: boolean;
+}
+
+export const CartLineCard = memo(({product, qty, isPickup}: Props) => {
   const change = (next: number) => {
     setCartQty(product, next);
     if (next === 0) {
@@ -22,6 +29,7 @@ export const CartLineCard = memo(({product, qty}: {product: Product; qty: number
     <SwipeRow onRemove={() => change(0)}>
       <ProductCard
         inCart
+        hideStock={isPickup}
         product={product}
         price={
           <Text variant="small" tone="quiet" className="shrink">

@@ -9,6 +9,7 @@ import {frameAround, spreadOut} from '../framing';
 import type {Origin} from '../use-origin';
 
 const SHARE_OF_SCREEN = 0.24;
+const MIN_HEIGHT = 160;
 export const STORES_IN_FRAME = 4;
 /** Farther stores than this, or than the nearest, do not stretch the first view. */
 const NEARBY_MILES = 30;
@@ -59,7 +60,7 @@ export function StoreMap({origin, offers, selected, onSelect}: Props) {
   return (
     <View
       className="overflow-hidden rounded-2xl border border-line bg-raised"
-      style={{height: Math.round(height * SHARE_OF_SCREEN)}}>
+      style={{height: Math.max(Math.round(height * SHARE_OF_SCREEN), MIN_HEIGHT)}}>
       <MapView
         frame={frame}
         pins={pins}
