@@ -20,9 +20,25 @@ const COMMANDS = new Map<string, Command>([
   [
     'import',
     {
-      usage: 'import PATH',
+      usage: 'import PATH [--dry-run]',
       does: 'Send a CSV file, or a folder of them, to the running service',
       load: () => import('./import'),
+    },
+  ],
+  [
+    'backup',
+    {
+      usage: 'backup FILE',
+      does: 'Copy the embedded database and the media to a file',
+      load: () => import('./backup'),
+    },
+  ],
+  [
+    'restore',
+    {
+      usage: 'restore FILE',
+      does: 'Unpack a backup into an empty DATA_DIR',
+      load: () => import('./restore'),
     },
   ],
 ]);
@@ -45,6 +61,8 @@ try {
     throw new StartupError(`Unknown command "${name}".\n\n${HELP}`);
   }
 } catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
+  // A failed system call, such as for a missing file, names its cause and its path by itself.
+  const isPlain = error instanceof StartupError || (error instanceof Error && 'syscall' in error);
+  console.error(isPlain ? error.message : error);
   process.exitCode = 1;
 }

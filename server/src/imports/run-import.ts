@@ -1,90 +1,100 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
-import type {ImportKind, ImportProblem, ImportSummary} from '@supply/contract/imports';
+import type {DateOrder, ImportKind, ImportProgress, ImportSummary} from '@supply/contract/imports';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 import {tidyEmbedded} from '../platform/database/upkeep';
-import {ApiError} from '../platform/errors';
 import {inTransaction} from '../platform/transaction';
 import type {Kind} from './kind';
 import {KINDS} from './kinds';
-import {readRows} from './read-rows';
-import {writeTarget} from './write-target';
+import {limitsOf} from './limits';
+import {apply} from './loading/apply';
+import {checkAgainstStored, settleRepeatedKeys} from './loading/check';
+import {compare, countReplaced, firstChanges} from './loading/compare';
+import {stage} from './loading/stage';
+import {openSheet} from './reading/sheet';
 
-const BATCH_ROWS = 2000;
-const MAX_PROBLEMS = 100;
-
-function refuseIfAny(problems: ImportProblem[]) {
-  if (problems.length > 0) {
-    throw new ApiError(422, 'import_refused', 'The file was refused and nothing changed.', {
-      problems: problems.slice(0, MAX_PROBLEMS),
-    });
-  }
+export interface ImportOptions {
+  dryRun?: boolean;
+  dates?: DateOrder;
+  onProgress?: (progress: ImportProgress) => void;
 }
 
-async function stage(db: Db, kind: Kind, rows: object[]) {
-  const types = {
-    ...Object.fromEntries(Object.entries(kind.columns).map(([name, {sqlType}]) => [name, sqlType])),
-    ...kind.derivedColumns,
-  };
-  const columns = Object.entries(types).map(
-    ([name, type]) =>
-      sql`${sql.id(name)} ${sql.raw(type === 'text' ? 'text collate "default"' : type)}`,
-  );
-  await sql`create temp table staged ("row" int, ${sql.join(columns)}) on commit drop`.execute(db);
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    const batch = JSON.stringify(rows.slice(start, start + BATCH_ROWS));
-    await sql`insert into staged select * from jsonb_populate_recordset(null::staged, ${batch})`.execute(
-      db,
-    );
-  }
-  const key = sql.join(kind.key.map(name => sql.id(name)));
-  await sql`delete from staged where "row" not in (select max("row") from staged group by ${key})`.execute(
+const LARGE_LOAD_ROWS = 2000;
+
+const lastInLine = new WeakMap<Db, Promise<unknown>>();
+
+/** Imports wait here rather than in the database, where each would take a connection from orders. */
+function inTurn<T>(db: Db, work: () => Promise<T>) {
+  const done = (lastInLine.get(db) ?? Promise.resolve()).then(work);
+  lastInLine.set(
     db,
+    done.catch(() => {}),
   );
-  await sql`analyze staged`.execute(db);
+  return done;
 }
 
+async function refreshStatistics(ctx: Context, {targets}: Kind) {
+  if (ctx.embedded) {
+    await tidyEmbedded(ctx);
+  } else {
+    await sql`analyze ${sql.join(targets.map(({table}) => sql.id(table)))}`.execute(ctx.db);
+  }
+}
+
+/** Loads a file whole, or throws a refusal and changes nothing. */
 export async function runImport(
   ctx: Context,
   kindName: ImportKind,
-  csv: string,
+  source: string | Buffer,
+  {dryRun = false, dates, onProgress}: ImportOptions = {},
 ): Promise<ImportSummary> {
   const kind = KINDS[kindName];
-  const {rows, header, problems} = readRows(kind, csv);
-  refuseIfAny(problems);
-  const staged = {from: sql`staged s`, has: (column: string) => header.includes(column)};
-  const summary = await inTransaction(ctx, async tx => {
-    await stage(tx.db, kind, rows);
-    for (const {column, isBad, message} of kind.checks ?? []) {
-      const bad = await sql<{
-        row: number;
-      }>`select s.row from ${staged.from} where ${isBad(staged)} order by 1 limit ${MAX_PROBLEMS}`.execute(
-        tx.db,
-      );
-      problems.push(...bad.rows.map(({row}) => ({row, column, message})));
+  const bytes = typeof source === 'string' ? Buffer.from(source) : source;
+  const sheet = await openSheet(kind, bytes, limitsOf(ctx), dates);
+  const rows = sheet.rowCount;
+
+  async function report(step: ImportProgress['step'], rowsRead = rows) {
+    onProgress?.({step, rowsRead, rows});
+    // The embedded database never yields, so nothing would be sent until the end.
+    await nextTurn();
+  }
+
+  async function load(tx: Context): Promise<ImportSummary> {
+    await sql`set local work_mem = '64MB'`.execute(tx.db);
+    const staged = await stage(tx.db, kind, sheet, rowsRead => report('reading', rowsRead));
+    await report('checking');
+    await settleRepeatedKeys(kind, staged);
+    // Against imports through other processes: what is checked must stay true until it is written.
+    await sql`select pg_advisory_xact_lock(hashtext('import'))`.execute(tx.db);
+    await checkAgainstStored(kind, staged);
+    const {added, changed, removed} = await compare(kind, staged);
+    const replaced = await countReplaced(tx.db, kind);
+    if (!dryRun && added + changed + removed + replaced > 0) {
+      await report('writing');
+      await apply(tx, kind, staged);
     }
-    refuseIfAny(problems);
-    await kind.before?.(tx, staged);
-    const written = [];
-    for (const target of kind.targets) {
-      written.push(await writeTarget(tx.db, target, staged));
-    }
-    await kind.after?.(tx, staged);
-    const added = written[0]?.added ?? 0;
-    const changed = Math.min(
-      new Set(written.flatMap(each => each.changedRows)).size,
-      rows.length - added,
-    );
     return {
       kind: kindName,
-      rows: rows.length,
+      dryRun,
+      rows,
       added,
       changed,
-      unchanged: rows.length - added - changed,
+      removed: removed + replaced,
+      unchanged: rows - added - changed - removed,
+      ignoredColumns: sheet.header.ignored,
+      changes: dryRun ? await firstChanges(tx.db, kind) : undefined,
     };
-  });
-  if (rows.length > BATCH_ROWS) {
-    await tidyEmbedded(ctx);
+  }
+
+  await report('waiting', 0);
+  const summary = await inTurn(ctx.db, () => inTransaction(ctx, load));
+  if (!dryRun && rows - summary.unchanged > LARGE_LOAD_ROWS) {
+    await report('tidying');
+    // The file is in by now, so a failure here must not be reported as its own.
+    await refreshStatistics(ctx, kind).catch((err: unknown) =>
+      ctx.log.warn({err}, 'Statistics were not refreshed after an import'),
+    );
   }
   return summary;
 }

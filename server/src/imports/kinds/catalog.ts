@@ -1,22 +1,18 @@
 import {sql} from 'kysely';
-import {z} from 'zod';
-import {normalizeCode, toGtin} from '@supply/contract/codes';
-import {text} from '@supply/contract/fields';
-import {MAX_SKU_LENGTH} from '@supply/contract/limits';
-import {PPM} from '@supply/contract/money';
-import {CATEGORY_SEPARATOR, supplyType} from '@supply/contract/products';
-import {reindexProducts} from '../../catalog/reindex';
+import {supplyType} from '@supply/contract/products';
 import {WAREHOUSE} from '../../stock/stock';
-import {count, listOf, oneOf, optional, price, scaled, textOf, words, yesNo} from '../columns';
+import {barcode, code} from '../cells/codes';
+import {listOf, optional} from '../cells/column';
+import {count, percentAsPpm, price} from '../cells/numbers';
+import {categoryPath, imageUrl, oneOf, paragraphs, taxRegion, words, yesNo} from '../cells/words';
 import type {Kind} from '../kind';
-import {knownCompany, knownSku} from './references';
-
-const sku = words(MAX_SKU_LENGTH);
+import {accountNumber, copies, knownCompany, knownSku, sku} from './shared';
 
 export const taxRates: Kind = {
-  columns: {region: textOf(text(60).toUpperCase()), rate_percent: scaled(PPM / 100, PPM)},
+  columns: {region: taxRegion, rate_percent: percentAsPpm},
   key: ['region'],
   targets: [{table: 'tax_rates', key: {region: sql`s.region`}, values: {rate_ppm: 'rate_percent'}}],
+  removal: 'delete',
 };
 
 export const products: Kind = {
@@ -24,28 +20,14 @@ export const products: Kind = {
     sku,
     name: words(500),
     brand: words(100),
-    category: textOf(
-      text(300).transform(path =>
-        path
-          .split('>')
-          .map(part => part.trim())
-          .join(CATEGORY_SEPARATOR),
-      ),
-    ),
+    category: categoryPath,
     price,
     stock: count,
     uom: optional(words(60), 'Each'),
-    description: optional(words(10_000)),
-    upc: optional(listOf(text(20)), []),
-    part_number: optional(words(100)),
-    image_urls: optional(
-      listOf(
-        text(2000).pipe(
-          z.string().regex(/^(https?:\/\/|\/media\/)/, 'Start with https:// or /media/.'),
-        ),
-      ),
-      [],
-    ),
+    description: optional(paragraphs(10_000)),
+    upc: listOf(barcode),
+    part_number: optional(code(100)),
+    image_urls: listOf(imageUrl),
     status: optional(oneOf(['active', 'discontinued']), 'active'),
     replaced_by: optional(sku),
     supply_type: optional(oneOf(supplyType.options)),
@@ -55,77 +37,49 @@ export const products: Kind = {
     original: optional(yesNo),
   },
   key: ['sku'],
-  derivedColumns: {gtins: 'text[]'},
-  derive: row => ({gtins: (row.upc as string[]).flatMap(code => toGtin(code) ?? [])}),
+  coinsKeys: true,
+  checks: [
+    {
+      column: 'replaced_by',
+      isBad: () => sql`s.replaced_by is not null
+        and not exists (select from products t where t.sku = s.replaced_by and t.sku <> s.sku)
+        and not exists (select from staged t where t.sku = s.replaced_by and t.sku <> s.sku and not t.remove)`,
+      message: 'is not the SKU of another product. Correct it, or add that product.',
+    },
+  ],
   targets: [
     {
       table: 'products',
       key: {sku: sql`s.sku`},
       values: {
-        name: 'name',
-        brand: 'brand',
-        category: 'category',
+        ...copies('name', 'brand', 'category', 'uom', 'description', 'part_number', 'image_urls'),
+        ...copies('replaced_by', 'supply_type', 'color', 'page_yield', 'pack_count', 'original'),
         price_cents: 'price',
-        uom: 'uom',
-        description: 'description',
         barcodes: 'upc',
-        part_number: 'part_number',
-        image_urls: 'image_urls',
-        discontinued: ['status', sql`s.status = 'discontinued'`],
-        replaced_by: 'replaced_by',
-        supply_type: 'supply_type',
-        color: 'color',
-        page_yield: 'page_yield',
-        pack_count: 'pack_count',
-        original: 'original',
+        discontinued: {sql: sql`s.status = 'discontinued'`, from: ['status']},
       },
     },
     {
       table: 'stock',
       key: {location_id: sql.lit(WAREHOUSE), sku: sql`s.sku`},
       values: {on_hand: 'stock'},
+      isLockedByOrders: true,
     },
   ],
-  async after(tx, {from, has}) {
-    const {db} = tx;
-    await reindexProducts(tx, sql`select s.sku from ${from}`);
-    if (has('upc')) {
-      await sql`delete from product_barcodes b using ${from} where b.sku = s.sku and b.gtin <> all(s.gtins)`.execute(
-        db,
-      );
-      await sql`insert into product_barcodes select distinct unnest(s.gtins), s.sku from ${from} on conflict do nothing`.execute(
-        db,
-      );
-    }
-  },
-};
-
-const printerId = sql`(select id from printers where brand_key = s.brand_key and model_key = s.model_key)`;
-
-export const printers: Kind = {
-  columns: {brand: words(100), model: words(), sku},
-  key: ['brand_key', 'model_key', 'sku'],
-  derivedColumns: {brand_key: 'text', model_key: 'text'},
-  derive: row => ({
-    brand_key: normalizeCode(String(row.brand)),
-    model_key: normalizeCode(String(row.model)),
-  }),
-  checks: [knownSku],
-  targets: [{table: 'printer_supplies', key: {printer_id: printerId, sku: sql`s.sku`}, values: {}}],
-  async before({db}, {from}) {
+  removal: {discontinued: true},
+  async after({db}, changed) {
     await sql`
-      insert into printers (brand, model, brand_key, model_key)
-      select distinct on (brand_key, model_key) brand, model, brand_key, model_key from ${from}
-      order by brand_key, model_key, row on conflict do nothing`.execute(db);
+      delete from product_barcodes b using ${changed} s
+      where b.sku = s.sku and 'upc' = any(s.columns)`.execute(db);
     await sql`
-      delete from printer_supplies fit
-      using (select ${printerId} as id, array_agg(sku) as skus from ${from} group by brand_key, model_key) named
-      where fit.printer_id = named.id and fit.sku <> all(named.skus)`.execute(db);
+      insert into product_barcodes (gtin, sku)
+      select lpad(unnest(s.upc), 14, '0'), s.sku from ${changed} s
+      where s.outcome = 'added' or 'upc' = any(s.columns)`.execute(db);
   },
 };
 
 export const prices: Kind = {
-  columns: {account_number: words(64), sku, price},
+  columns: {account_number: accountNumber, sku, price},
   key: ['account_number', 'sku'],
   checks: [knownCompany, knownSku],
   targets: [
@@ -135,4 +89,5 @@ export const prices: Kind = {
       values: {price_cents: 'price'},
     },
   ],
+  removal: 'delete',
 };

@@ -1,80 +1,74 @@
 import {sql} from 'kysely';
-import {z} from 'zod';
-import {day} from '@supply/contract/fields';
-import {MAX_SKU_LENGTH} from '@supply/contract/limits';
-import {type Column, count, degrees, listOf, optional, timeZone, words} from '../columns';
-import type {Kind} from '../kind';
-import {knownSku} from './references';
+import {code, postalCode} from '../cells/codes';
+import {listOf, optional} from '../cells/column';
+import {count, degrees} from '../cells/numbers';
+import {date, hours, timeZone} from '../cells/times';
+import {region, words} from '../cells/words';
+import type {Kind, Staged} from '../kind';
+import {copies, knownSku, knownStore, knownTimeZone, RETIRES, sku} from './shared';
 
 const DAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
-const minutesIn = (time = '') => Number(time.slice(0, -3)) * 60 + Number(time.slice(-2));
-
-const hours: Column = {
-  sqlType: 'jsonb',
-  cell: z
-    .string()
-    .regex(/^(closed|\d\d?:[0-5]\d-\d\d?:[0-5]\d)$/, 'Write hours as 10:00-21:00, or closed.')
-    .transform(cell =>
-      cell === 'closed'
-        ? null
-        : {opens: minutesIn(cell.split('-')[0]), closes: minutesIn(cell.split('-')[1])},
-    ),
-};
+/** The week is stored as one value, so the days that the file leaves out are filled in. */
+async function keepOtherDays({db, has}: Staged) {
+  const kept = DAYS.flatMap((day, index) =>
+    has(day) ? [] : sql`${sql.id(day)} = t.week -> ${sql.lit(index)}`,
+  );
+  if (kept.length > 0) {
+    await sql`update staged s set ${sql.join(kept)} from stores t where t.id = s.store_id`.execute(
+      db,
+    );
+  }
+}
 
 export const stores: Kind = {
   columns: {
-    store_id: words(64),
+    store_id: code(),
     name: words(),
     address: words(),
     city: words(),
-    region: words(60),
-    postal: words(20),
+    region,
+    postal: postalCode,
     lat: degrees(90),
     lng: degrees(180),
     time_zone: timeZone,
-    ...Object.fromEntries(DAYS.map(name => [name, hours])),
-    phone: optional(words(40)),
-    closed_dates: optional(listOf(day), []),
+    ...Object.fromEntries(DAYS.map(day => [day, hours])),
+    phone: optional(code(40)),
+    closed_dates: listOf(date),
   },
   key: ['store_id'],
+  coinsKeys: true,
+  prepare: keepOtherDays,
+  checks: [knownTimeZone],
   targets: [
     {
       table: 'stores',
       key: {id: sql`s.store_id`},
       values: {
-        name: 'name',
-        address: 'address',
-        city: 'city',
-        region: 'region',
-        postal: 'postal',
-        lat: 'lat',
-        lng: 'lng',
-        time_zone: 'time_zone',
-        week: ['mon', sql`jsonb_build_array(${sql.join(DAYS.map(name => sql.id('s', name)))})`],
-        phone: 'phone',
-        closed_dates: 'closed_dates',
+        ...copies('name', 'address', 'city', 'region', 'postal', 'lat', 'lng', 'time_zone'),
+        ...copies('phone', 'closed_dates'),
+        week: {
+          sql: sql`jsonb_build_array(${sql.join(DAYS.map(day => sql.id('s', day)))})`,
+          from: DAYS,
+        },
       },
     },
   ],
+  ...RETIRES,
 };
 
 export const storeStock: Kind = {
-  columns: {store_id: words(64), sku: words(MAX_SKU_LENGTH), qty: count},
+  columns: {store_id: code(), sku, qty: count},
   key: ['store_id', 'sku'],
-  checks: [
-    knownSku,
-    {
-      column: 'store_id',
-      isBad: () => sql`not exists (select from stores where id = s.store_id)`,
-      message: 'No store has this id. Load the stores first.',
-    },
-  ],
+  checks: [knownStore, knownSku],
   targets: [
     {
       table: 'stock',
       key: {location_id: sql`s.store_id`, sku: sql`s.sku`},
       values: {on_hand: 'qty'},
+      isLockedByOrders: true,
     },
   ],
+  // The row stays, because it counts what open orders hold.
+  removal: {on_hand: 0},
 };

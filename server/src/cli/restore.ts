@@ -1,0 +1,9 @@
+import {embeddedFolder, unpack} from '../backup/archive';
+import {pathAndOptions} from './arguments';
+
+export async function run(args: string[]) {
+  const {path: file} = pathAndOptions(args, 'restore FILE');
+  const folder = embeddedFolder();
+  await unpack(file, folder);
+  console.log(`Restored ${file} into ${folder}`);
+}
