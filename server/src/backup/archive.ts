@@ -1,11 +1,7 @@
-import {createReadStream, existsSync} from 'node:fs';
-import {access, mkdir, mkdtemp, readdir, rename, rm} from 'node:fs/promises';
+import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {Readable} from 'node:stream';
-import {pipeline} from 'node:stream/promises';
-import {createGunzip} from 'node:zlib';
-import {create, extract} from 'tar';
-import {openEmbedded} from '../platform/database/embedded';
+import {create} from 'tar';
 import {StartupError} from '../platform/errors';
 import {readVariables, storageVariables} from '../platform/settings';
 
@@ -25,7 +21,7 @@ export function embeddedFolder() {
 
 export const hasDatabase = (folder: string) => existsSync(join(folder, DATABASE, 'PG_VERSION'));
 
-const partsIn = (folder: string) =>
+export const partsIn = (folder: string) =>
   [MEDIA, DATABASE].filter(part => existsSync(join(folder, part)));
 
 /** Nothing may write to the folder's database until the stream ends. */
@@ -34,41 +30,3 @@ export const pack = (folder: string) =>
     create({cwd: folder, gzip: {level: 1}, follow: true, strict: true}, partsIn(folder)),
     {objectMode: false},
   );
-
-async function extractAndOpen(file: string, folder: string) {
-  // Node's gunzip, because it checks that the file is whole.
-  await pipeline(
-    createReadStream(file),
-    createGunzip(),
-    extract({cwd: folder, strict: true, preserveOwner: false}),
-  );
-  if (!hasDatabase(folder)) {
-    throw new Error('it holds no database');
-  }
-  await (await openEmbedded(folder)).pool.end();
-}
-
-/** Leaves the folder empty unless the backup is whole and its database starts. */
-export async function unpack(file: string, folder: string) {
-  await access(file);
-  await mkdir(folder, {recursive: true, mode: 0o700});
-  // A newly formatted volume has `lost+found`.
-  if ((await readdir(folder)).some(name => name !== 'lost+found')) {
-    throw new StartupError(
-      `DATA_DIR (${folder}) is not empty. Restore into a new or empty folder.`,
-    );
-  }
-  const scratch = await mkdtemp(join(folder, 'restoring-'));
-  try {
-    await extractAndOpen(file, scratch).catch((error: Error) => {
-      throw new StartupError(
-        `${file} could not be restored: ${error.message}. Is it a whole backup?`,
-      );
-    });
-    for (const part of partsIn(scratch)) {
-      await rename(join(scratch, part), join(folder, part));
-    }
-  } finally {
-    await rm(scratch, {recursive: true, force: true, maxRetries: 3});
-  }
-}

@@ -4,7 +4,7 @@ import {afterAll, expect, test} from 'vitest';
 import {clientOf, OPERATOR_KEY, placeOrder} from '../../../testing/client';
 import {scratchFolder, supply} from '../../../testing/command';
 import {startTestServer} from '../../../testing/server';
-import {unpack} from './archive';
+import {unpack} from './unpack';
 
 const {path: folder, remove} = scratchFolder();
 afterAll(remove);

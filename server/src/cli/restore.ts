@@ -1,4 +1,5 @@
-import {embeddedFolder, unpack} from '../backup/archive';
+import {embeddedFolder} from '../backup/archive';
+import {unpack} from '../backup/unpack';
 import {pathAndOptions} from './arguments';
 
 export async function run(args: string[]) {

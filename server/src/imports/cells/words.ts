@@ -10,7 +10,7 @@ export function paragraphs(max: number) {
 
 export function oneLine(max: number) {
   const rule = text(max);
-  return (cell: string) => obey(rule, cell.replace(/\s*[\n\t]\s*/g, ' '));
+  return (cell: string) => obey(rule, cell.replace(/[\n\t]\s*/g, ' '));
 }
 
 export const words = (max = 200) => textColumn(oneLine(max));
