@@ -1,4 +1,4 @@
-import {cp, mkdtemp, rm, symlink} from 'node:fs/promises';
+import {cp, mkdtemp, open, rm, symlink, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {sql} from 'kysely';
@@ -25,7 +25,12 @@ export const backupRoutes = [
     try {
       await copyDatabase(ctx.db, dataDir, snapshot);
       await symlink(join(dataDir, MEDIA), join(snapshot, MEDIA), 'junction');
-      return await reply.type('application/gzip').send(pack(snapshot));
+      // An open file outlives its folder, so a download that is cut off leaves nothing behind.
+      const file = join(snapshot, 'backup.tar.gz');
+      await writeFile(file, pack(snapshot));
+      const archive = await open(file);
+      void reply.type('application/gzip').header('content-length', (await archive.stat()).size);
+      return archive.createReadStream();
     } finally {
       await rm(snapshot, {recursive: true, force: true});
     }

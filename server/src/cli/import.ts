@@ -37,7 +37,7 @@ function progressPrinter(name: string) {
   return ({step, rowsRead, rows}: ImportProgress) => {
     const stride = isTTY ? 1 : 25;
     const percent = Math.floor(((rowsRead / (rows || 1)) * 100) / stride) * stride;
-    const line = `${name}: ${step} ${step === 'reading' ? `${percent}% of ` : ''}${countOf(rows, 'row')}`;
+    const line = `${name}: ${countOf(rows, 'row')}, ${step}${step === 'reading' ? ` ${percent}%` : ''}`;
     if (line !== shown && (isTTY || rows >= LOGGED_FROM_ROWS)) {
       process.stderr.write(isTTY ? CLEAR_LINE + line : `${line}\n`);
     }

@@ -142,8 +142,14 @@ describe.each(importKind.options)('%s', kind => {
 
   test.each(forms)('reads %s', async (_name, write) => {
     expect((await send(kind, write(table))).body).toEqual({
-      ...{kind, dryRun: false, rows, added: 0, changed: 0, removed: 0},
-      ...{unchanged: rows, ignoredColumns: []},
+      kind,
+      dryRun: false,
+      rows,
+      added: 0,
+      changed: 0,
+      removed: 0,
+      unchanged: rows,
+      ignoredColumns: [],
     });
   });
 

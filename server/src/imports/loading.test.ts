@@ -90,8 +90,12 @@ test('a left-out column keeps its value and a blank cell clears it', async () =>
   ]);
   await load('products', file);
   expect(await buyer.get(`/products/${sku}`)).toMatchObject({
-    ...{name: 'Test Item', description: 'Kept', inStock: true},
-    ...{priceCents: 1200, uom: 'Each', upc: '040000000969'},
+    name: 'Test Item',
+    description: 'Kept',
+    inStock: true,
+    priceCents: 1200,
+    uom: 'Each',
+    upc: '040000000969',
   });
   expect(await select(`gtin from product_barcodes where sku = '${sku}'`)).toEqual([
     ['00040000000969'],
@@ -237,7 +241,7 @@ describe('supply import', () => {
         'store-stock: 1 added, 0 changed, 0 removed, 0 unchanged\n',
     );
     expect(output).toMatch(
-      /reading 50% of 10,000 rows[^]*Row 2, price: "1.001"[^]*Row 3, price[^]*Not sent: invoices.csv/,
+      /10,000 rows, reading 50%[^]*Row 2, price: "1.001"[^]*Row 3, price[^]*Not sent: invoices.csv/,
     );
     expect(exitCode).toBe(1);
   });
