@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {placeOrder} from '../testing/client';
+import {cartOf, makeChanges} from '../testing/edits';
 import {serverForFile} from '../testing/server-for-file';
 import {phonesForFile} from './phones-for-file';
 
@@ -12,14 +13,11 @@ const isApi = url => !url.pathname.startsWith('/app/');
 const cutOff = phone => phone.context.route(isApi, request => request.abort());
 const reconnect = phone => phone.context.unroute(isApi);
 
-const quantities = lines => Object.fromEntries(lines.map(({sku, qty}) => [sku, qty]));
-const cartOf = async user => quantities((await user.get('/cart')).lines);
 const qtyField = (page, name) => page.getByLabel(`Quantity of ${name}`).filter({visible: true});
 
 async function buyerWith(changes) {
   const buyer = await (await server.newCompany()).signIn('buyer');
-  const edits = changes.map(change => ({id: randomUUID(), at: 0, change}));
-  await buyer.post('/sync', {sentAt: 0, edits});
+  await makeChanges(buyer, changes);
   return buyer;
 }
 
@@ -31,6 +29,8 @@ test('after a cold start offline all is readable, and edits outlive a restart an
     {kind: 'list.item', listId, sku: 'COFFEE-1', qty: 2, note: 'For the visitors'},
     {kind: 'list.item', listId, sku: 'PEN-OLD', qty: 1},
   ]);
+  const [printer] = (await buyer.get('/printers?q=HL-L2350DW')).items;
+  await buyer.post('/saved-printers', {printerId: printer.id, nickname: 'Lobby printer'});
   const order = await placeOrder(buyer, {'PEN-1': 1});
   for (const [hour, code, text] of [
     [10, 'label_created', ''],
@@ -51,11 +51,12 @@ test('after a cold start offline all is readable, and edits outlive a restart an
   await phone.inspect('order-shipment');
   await expect
     .poll(() => phone.page.evaluate(() => globalThis.localStorage.getItem('supply:copies')))
-    .toContain(order.number);
+    .toMatch(new RegExp(`(?=.*${order.number})(?=.*Lobby printer)`));
 
   await cutOff(phone);
   await phone.open();
   await phone.see('You are offline');
+  await phone.see('Lobby printer');
   await phone.tap(order.number);
   await phone.see('Left the depot');
   expect(await phone.button('Reordering needs a connection').isDisabled()).toBe(true);

@@ -1,12 +1,10 @@
 import notifee from '@notifee/react-native';
 import {screen, waitFor} from '@testing-library/react-native';
 import {eventually, placeOrder} from '../../testing/client';
+import {cartOf, listsOf, makeChanges} from '../../testing/edits';
 import {control, openApp, openTab, program, see, seeNo, setOffline, tap, type} from './support/app';
 
 const PENS = 'Gel Pens, Black, 12 Pack';
-const quantities = lines => Object.fromEntries(lines.map(({sku, qty}) => [sku, qty]));
-const cartOf = async user => quantities((await user.get('/cart')).lines);
-const listsOf = async user => (await user.get('/lists')).items;
 
 async function newList(user, scope, items) {
   const listId = crypto.randomUUID();
@@ -14,8 +12,7 @@ async function newList(user, scope, items) {
     {kind: 'list.create', listId, scope, name: 'Front desk'},
     ...Object.entries(items).map(([sku, qty]) => ({kind: 'list.item', listId, sku, qty})),
   ];
-  const edits = changes.map(change => ({id: crypto.randomUUID(), at: 0, change}));
-  await user.post('/sync', {sentAt: 0, edits});
+  await makeChanges(user, changes);
 }
 
 async function newBuyer() {

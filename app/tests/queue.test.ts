@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {DAY, MINUTE} from '@supply/contract/time';
 import {programAt} from '../../testing/client';
+import {quantities} from '../../testing/edits';
 import {selectCart} from '../src/features/cart';
 import {copySaved} from '../src/features/copies';
 import {createStore} from '../src/features/create-store';
@@ -35,7 +36,6 @@ async function start(storage, userId?) {
 }
 
 const line = (sku, qty) => editQueued({kind: 'cart.line', sku, qty}, {sku, priceCents: 1});
-const quantities = lines => Object.fromEntries(lines.map(({sku, qty}) => [sku, qty]));
 const cartOf = app => quantities(selectCart(app.state()).lines);
 
 const postAs = user => async body => {

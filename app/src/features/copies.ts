@@ -5,7 +5,12 @@ import {hashKey} from '@tanstack/react-query';
 const MAX_TOTAL_SIZE = 1_000_000;
 
 /** What must be readable offline. Other copies make way for these, the oldest first. */
-const KEPT_FIRST = [['profile'], ['orders', 'recent'], ['orders', 'printers']].map(hashKey);
+const KEPT_FIRST = [
+  ['profile'],
+  ['orders', 'recent'],
+  ['orders', 'open-pickups'],
+  ['orders', 'printers'],
+].map(hashKey);
 
 interface Copy {
   data: unknown;

@@ -16,7 +16,7 @@ export async function loadLists(db: Db, caller: Caller, ids?: string[]): Promise
     return [];
   }
   const visible = visibleLists(db, caller);
-  const lists = await (ids ? visible.where('id', 'in', ids) : visible)
+  const lists = await (ids ? visible.where(sql<boolean>`id = any(${ids})`) : visible)
     .select(['id', 'ownerId', 'scope', 'name', 'updatedAt'])
     .orderBy('name')
     .orderBy('id')

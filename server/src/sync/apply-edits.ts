@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Change, Edit} from '@supply/contract/edits';
 import {lockCart} from '../carts/cart';
 import {setCartLine, setFulfillment} from '../carts/edits';
@@ -56,7 +57,7 @@ const refusalsOf = ({db}: Context, userId: string, ids: string[]) =>
   db
     .selectFrom('appliedEdits')
     .where('userId', '=', userId)
-    .where('id', 'in', ids)
+    .where(sql<boolean>`id = any(${ids})`)
     .where('refusal', 'is not', null)
     .select(eb => ['id', eb.ref('refusal').$notNull().as('message')])
     .execute();

@@ -4,6 +4,7 @@ import {MAX_CART_LINES} from '@supply/contract/limits';
 import {MAX_LIST_ITEMS, MAX_LISTED_ITEMS, MAX_LISTS} from '@supply/contract/lists';
 import {DAY, MINUTE} from '@supply/contract/time';
 import {placeOrder} from '../../../testing/client';
+import {listsOf, quantities} from '../../../testing/edits';
 import {serverForFile} from '../../../testing/server-for-file';
 
 const server = await serverForFile();
@@ -20,9 +21,7 @@ const item = (listId, sku, qty, note?, at?) =>
 const create = (scope, listId = randomUUID()) =>
   edit({kind: 'list.create', listId, scope, name: 'Breakroom'});
 const sync = (user, edits, sentAt = Date.now()) => user.post('/sync', {sentAt, edits});
-const quantities = lines => Object.fromEntries(lines.map(({sku, qty}) => [sku, qty]));
 const messages = reply => reply.refused.map(refusal => refusal.message);
-const listsOf = async user => (await user.get('/lists')).items;
 
 async function twoPhones() {
   const company = await server.newCompany();
