@@ -1,12 +1,13 @@
 import {sql} from 'kysely';
 import type {Db} from '../../platform/database/db';
+import {CodeTable} from './code-table';
 import {categoryWords, readCodes, readDescription, readName, readWords} from './read-product';
 import {Speller} from './speller';
 import {IN, mergeWordTags} from './tags';
 import {TermTableBuilder} from './term-table';
 
 /** Other requests are served between batches. */
-const BATCH_ROWS = 2000;
+const BATCH_ROWS = 1000;
 const DESCRIPTION_CHARS = 500;
 
 const isOriginal = sql<boolean>`coalesce(original, exists (
@@ -50,7 +51,7 @@ class Labels {
 /** Reads the catalog into memory. A product's `doc` is its place in SKU order. */
 export async function buildCatalogIndex(db: Db) {
   const wordTable = new TermTableBuilder(mergeWordTags);
-  const codeTable = new TermTableBuilder(Math.max);
+  const codes = new CodeTable();
   const [brands, categories] = [new Labels(), new Labels()];
   const wordsOfCategory: ReturnType<typeof categoryWords>[] = [];
   const skus: string[] = [];
@@ -63,7 +64,7 @@ export async function buildCatalogIndex(db: Db) {
   for await (const products of allProducts(db)) {
     for (const product of products) {
       const doc = skus.push(product.sku) - 1;
-      const addCode = (code: string, tag: number) => codeTable.add(code, doc, tag);
+      const addCode = (code: string, tag: number) => codes.add(code, doc, tag);
       // A discontinued product is found by its codes alone.
       const addWord = (word: string, tag: number) =>
         product.discontinued || wordTable.add(word, doc, tag);
@@ -87,12 +88,13 @@ export async function buildCatalogIndex(db: Db) {
     }
   }
 
+  codes.pack();
   const words = wordTable.finish();
   return {
     skus,
     docOf: new Map(skus.map((sku, doc) => [sku, doc])),
     words,
-    codes: codeTable.finish(),
+    codes,
     speller: new Speller(words),
     brands,
     categories,

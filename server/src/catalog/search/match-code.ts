@@ -28,12 +28,12 @@ export function matchCode(index: CatalogIndex, query: string) {
   const {codes, skus} = index;
   const code = codeKey(query);
   const tags = new Map<number, number>();
-  codes.each(codes.exactly(code), (doc, tag) => {
+  codes.each('exactly', code, (doc, tag) => {
     if (tag === CODE.sku || hasDigit(code) || tag === CODE.partNumber) {
       tags.set(doc, tag);
     }
   });
-  codes.each(codes.exactly(barcodeKey(code)), (doc, tag) => {
+  codes.each('exactly', barcodeKey(code), (doc, tag) => {
     if (tag === CODE.barcode && !tags.has(doc)) {
       tags.set(doc, tag);
     }
@@ -75,7 +75,7 @@ export function addCodeStarts(index: CatalogIndex, query: string, scores: Float3
   let added = 0;
   for (const start of new Set([code, barcodeKey(code)])) {
     if (start.length >= MIN_START) {
-      index.codes.each(index.codes.startingWith(start), (doc, tag) => {
+      index.codes.each('startingWith', start, (doc, tag) => {
         const counts = tag === CODE.barcode || (start === code && tag >= CODE.partNumber);
         if (counts && scores[doc] === 0 && !index.discontinued.has(doc)) {
           scores[doc] = START_OF_CODE;

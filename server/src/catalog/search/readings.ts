@@ -28,9 +28,9 @@ const wordSource =
     words.each(range, (doc, tag) => visit(doc, weightOf(tag) * worth, placeBitOf(tag)));
 
 const codeSource =
-  ({codes}: CatalogIndex, range: TermRange, worth: number): Source =>
+  ({codes}: CatalogIndex, how: 'exactly' | 'startingWith', code: string, worth: number): Source =>
   visit =>
-    codes.each(range, (doc, tag) =>
+    codes.each(how, code, (doc, tag) =>
       visit(doc, weightOf(tag === CODE.mentioned ? IN.aside : IN.name | IN.head) * worth, 0),
     );
 
@@ -102,11 +102,10 @@ function asCode(index: CatalogIndex, code: string, isLast: boolean) {
   if (code.length < 3 || !hasDigit(code)) {
     return [];
   }
-  const exact = index.codes.exactly(code);
-  const mayContinue = hasLetter(code) && (isLast || index.codes.count(exact) === 0);
+  const mayContinue = hasLetter(code) && (isLast || !index.codes.has(code));
   return [
-    codeSource(index, exact, 1),
-    ...(mayContinue ? [codeSource(index, index.codes.startingWith(code), WORTH.unfinished)] : []),
+    codeSource(index, 'exactly', code, 1),
+    ...(mayContinue ? [codeSource(index, 'startingWith', code, WORTH.unfinished)] : []),
   ];
 }
 

@@ -5,8 +5,7 @@ import type {TermTable} from './term-table';
 import {hasDigit} from './words';
 
 const SOUND_ALIKE = ['aeiouy', 'ckq', 'csz', 'mn', 'gj', 'fv', 'dt'];
-/** Against 1 for any other edit: a doubled letter, a vowel, two letters swapped. */
-const COMMON_SLIP = 0.65;
+const TRANSPOSITION = 0.65;
 const WRONG_FIRST_LETTER = 0.4;
 /** How much of an edit a word is forgiven for being in e times as many names. */
 const POPULARITY = 0.06;
@@ -16,41 +15,55 @@ const MAX_WORD_LENGTH = 30;
 const allowanceFor = ({length}: string) =>
   length < 3 || length > MAX_WORD_LENGTH ? 0 : length < 5 ? 1 : length < 8 ? 1.7 : 2.4;
 
+const letterAt = (word: string, at: number) => 1 << (word.charCodeAt(at) % 32);
+
 function lettersOf(word: string) {
   let bits = 0;
   for (let at = 0; at < word.length; at++) {
-    bits |= 1 << (word.charCodeAt(at) % 32);
+    bits |= letterAt(word, at);
   }
   return bits;
 }
 
+const VOWELS = lettersOf('aeiou');
+const ALIKE = SOUND_ALIKE.map(lettersOf);
+
 const gapCost = (word: string, at: number) =>
-  word[at] === word[at - 1] ? 0.5 : 'aeiou'.includes(word[at]!) ? 0.75 : 0.9;
+  at > 0 && word[at] === word[at - 1] ? 0.5 : VOWELS & letterAt(word, at) ? 0.75 : 0.9;
 
-const swapCost = (a: string, b: string) =>
-  a === b ? 0 : SOUND_ALIKE.some(set => set.includes(a) && set.includes(b)) ? COMMON_SLIP + 0.1 : 1;
-
-/** Damerau-Levenshtein distance, in which the slips that people make most cost least. */
-function editCost(typed: string, word: string, limit: number) {
-  let twoAbove: number[] = [];
-  let above = Array.from({length: word.length + 1}, (_unused, column) => column);
-  for (let i = 0; i < typed.length; i++) {
-    const row = [i + 1];
-    for (let j = 0; j < word.length; j++) {
-      const isTransposed = i > 0 && typed[i] === word[j - 1] && typed[i - 1] === word[j];
-      row[j + 1] = Math.min(
-        above[j]! + swapCost(typed[i]!, word[j]!),
-        above[j + 1]! + gapCost(typed, i),
-        row[j]! + gapCost(word, j) - 0.1,
-        isTransposed ? twoAbove[j - 1]! + COMMON_SLIP : Infinity,
-      );
+/** Damerau-Levenshtein distance from `typed`, in which the slips that people make most cost least. */
+function costFrom(typed: string, limit: number) {
+  const alike = typed
+    .split('')
+    .map((_letter, at) =>
+      ALIKE.filter(set => set & letterAt(typed, at)).reduce((a, b) => a | b, 0),
+    );
+  const rows = Array.from({length: typed.length + 1}, (_unused, i) =>
+    Float64Array.from({length: MAX_WORD_LENGTH + 1}, (_cell, j) => i + j),
+  );
+  return (word: string) => {
+    for (let i = 0; i < typed.length; i++) {
+      const above = rows[i]!;
+      const row = rows[i + 1]!;
+      const extraLetter = gapCost(typed, i);
+      let least = row[0]!;
+      for (let j = 0; j < word.length; j++) {
+        const swap = typed[i] === word[j] ? 0 : alike[i]! & letterAt(word, j) ? 0.75 : 1;
+        const isTransposed = i > 0 && j > 0 && typed[i] === word[j - 1] && typed[i - 1] === word[j];
+        row[j + 1] = Math.min(
+          above[j]! + swap,
+          above[j + 1]! + extraLetter,
+          row[j]! + gapCost(word, j) - 0.1,
+          isTransposed ? rows[i - 1]![j - 1]! + TRANSPOSITION : Infinity,
+        );
+        least = Math.min(least, row[j + 1]!);
+      }
+      if (least > limit + 1 - TRANSPOSITION) {
+        return Infinity;
+      }
     }
-    if (Math.min(...row) > limit + 1) {
-      return Infinity;
-    }
-    [twoAbove, above] = [above, row];
-  }
-  return above[word.length]!;
+    return rows[typed.length]![word.length]!;
+  };
 }
 
 /** Finds the catalog's words that a mistyped one may stand for. Never touches a word with a digit. */
@@ -71,8 +84,12 @@ export class Speller {
   /** The likeliest first. */
   suggest(typed: string) {
     const allowance = hasDigit(typed) ? 0 : allowanceFor(typed);
-    return (allowance > 0 ? [...this.near(typed, Math.ceil(allowance))] : [])
-      .map(word => ({word, cost: editCost(typed, word, allowance)}))
+    if (allowance === 0) {
+      return [];
+    }
+    const costOf = costFrom(typed, allowance);
+    return [...this.near(typed, Math.ceil(allowance))]
+      .map(word => ({word, cost: costOf(word)}))
       .filter(({cost}) => cost > 0 && cost <= allowance)
       .map(({word, cost}) => ({
         word,

@@ -1,11 +1,15 @@
 /** Typed arrays keep an index of millions of entries small and out of the garbage collector's way. */
 class IntList {
-  values = new Int32Array(1024);
+  values;
   length = 0;
+
+  constructor(private readonly Kind: Int32ArrayConstructor | Uint16ArrayConstructor = Int32Array) {
+    this.values = new Kind(1024);
+  }
 
   push(value: number) {
     if (this.length === this.values.length) {
-      const grown = new Int32Array(this.length * 2);
+      const grown = new this.Kind(this.length * 2);
       grown.set(this.values);
       this.values = grown;
     }
@@ -75,12 +79,23 @@ export class TermTableBuilder {
   private readonly latest = new IntList();
   private readonly counts = new IntList();
   private readonly terms = new IntList();
-  private readonly docs = new IntList();
-  private readonly tags = new IntList();
+  private readonly tags = new IntList(Uint16Array);
+  /** Where the entries of each product start. */
+  private readonly docStarts = new IntList();
 
-  constructor(private readonly merge: (first: number, second: number) => number) {}
+  constructor(
+    private readonly merge: (first: number, second: number) => number,
+    private readonly firstDoc = 0,
+  ) {}
+
+  get size() {
+    return this.ids.size;
+  }
 
   add(term: string, doc: number, tag: number) {
+    while (this.firstDoc + this.docStarts.length <= doc) {
+      this.docStarts.push(this.terms.length);
+    }
     let id = this.ids.get(term);
     if (id === undefined) {
       id = this.ids.size;
@@ -89,14 +104,13 @@ export class TermTableBuilder {
       this.counts.push(0);
     }
     const latest = this.latest.values[id]!;
-    if (latest >= 0 && this.docs.values[latest] === doc) {
+    if (latest >= this.docStarts.values[doc - this.firstDoc]!) {
       this.tags.values[latest] = this.merge(this.tags.values[latest]!, tag);
       return;
     }
-    this.latest.values[id] = this.docs.length;
+    this.latest.values[id] = this.terms.length;
     this.counts.values[id]!++;
     this.terms.push(id);
-    this.docs.push(doc);
     this.tags.push(tag);
   }
 
@@ -111,11 +125,14 @@ export class TermTableBuilder {
       starts[place + 1] = starts[place]! + this.counts.values[id]!;
       textStarts[place + 1] = textStarts[place]! + term.length;
     });
-    const docs = new Int32Array(this.docs.length);
-    const tags = new Uint16Array(this.docs.length);
-    for (let entry = 0; entry < docs.length; entry++) {
+    const docs = new Int32Array(this.terms.length);
+    const tags = new Uint16Array(this.terms.length);
+    for (let entry = 0, started = 0; entry < docs.length; entry++) {
+      while (started < this.docStarts.length && this.docStarts.values[started]! <= entry) {
+        started++;
+      }
       const at = nextFree[this.terms.values[entry]!]!++;
-      docs[at] = this.docs.values[entry]!;
+      docs[at] = this.firstDoc + started - 1;
       tags[at] = this.tags.values[entry]!;
     }
     return new TermTable(sorted.join(''), textStarts, starts, docs, tags);

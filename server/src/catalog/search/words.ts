@@ -1,10 +1,14 @@
+const NEEDS_FOLDING = /[^ -~]|'|,\d/;
+
 /** Lower case without accents, marks, apostrophes or thousands separators. */
 export const fold = (text: string) =>
-  text
-    .replace(/[®™©'’]|(?<=\d),(?=\d{3}\b)/g, '')
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase();
+  (NEEDS_FOLDING.test(text)
+    ? text
+        .replace(/[®™©'’]|(?<=\d),(?=\d{3}\b)/g, '')
+        .normalize('NFKD')
+        .replace(/\p{M}/gu, '')
+    : text
+  ).toLowerCase();
 
 /** The words of folded text. A decimal number stays whole. */
 export const wordsIn = (folded: string): string[] =>
