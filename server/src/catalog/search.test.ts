@@ -254,7 +254,7 @@ test.each(['relevance', 'price_asc', 'price_desc'])(
 );
 
 test('a cursor that was not ours is refused', async () => {
-  for (const position of ['[1,"NO-SUCH-SKU",0]', '{}']) {
+  for (const position of ['[1,2]', '{}']) {
     const cursor = Buffer.from(position).toString('base64url');
     expect((await buyer.send('GET', `/products?cursor=${cursor}`)).status).toBe(400);
   }

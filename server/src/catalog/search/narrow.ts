@@ -75,7 +75,10 @@ export function narrow(
   let [total, shippable] = [0, 0];
 
   for (let doc = 0; doc < scores.length; doc++) {
-    if (scores[doc] === 0 || inStore?.[doc] === 0) {
+    if (scores[doc] === 0) {
+      continue;
+    }
+    if (inStore?.[doc] === 0) {
       scores[doc] = 0;
       continue;
     }

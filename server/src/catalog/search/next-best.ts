@@ -13,7 +13,10 @@ export function nextBest(
   const best: Ranked[] = [];
   let floor = -Infinity;
   for (let doc = 0; doc < scores.length; doc++) {
-    const rank = scores[doc] === 0 ? -Infinity : rankOf(doc);
+    if (scores[doc] === 0) {
+      continue;
+    }
+    const rank = rankOf(doc);
     if (rank > floor && (rank < after.rank || (rank === after.rank && doc > after.doc))) {
       const at = best.findIndex(other => other.rank < rank);
       best.splice(at < 0 ? best.length : at, 0, {doc, rank});

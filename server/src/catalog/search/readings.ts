@@ -25,13 +25,13 @@ const FINISHED_SHARE = 0.2;
 const wordSource =
   ({words}: CatalogIndex, range: TermRange, worth: number): Source =>
   visit =>
-    words.each(range, (doc, tag) => visit(doc, weightOf(tag) * worth, placeBitOf(tag)));
+    words.each(range, (doc, tag) => visit(doc, weightOf(tag, worth), placeBitOf(tag)));
 
 const codeSource =
   ({codes}: CatalogIndex, how: 'exactly' | 'startingWith', code: string, worth: number): Source =>
   visit =>
     codes.each(how, code, (doc, tag) =>
-      visit(doc, weightOf(tag === CODE.mentioned ? IN.aside : IN.name | IN.head) * worth, 0),
+      visit(doc, weightOf(tag === CODE.mentioned ? IN.aside : IN.name | IN.head, worth), 0),
     );
 
 const anyForm =

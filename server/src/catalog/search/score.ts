@@ -2,13 +2,14 @@ import {countBits} from './bits';
 import type {CatalogIndex} from './catalog-index';
 import type {Reading} from './readings';
 import {scratch} from './scratch';
+import {WEIGHT_UNIT} from './tags';
 
 const SIDE_BY_SIDE_BONUS = 0.3;
 const ACCESSORY_FACTOR = 0.55;
 const PENALTY_PER_NAME_WORD = 0.06;
 
-const totalsFor = scratch(Float32Array);
-const bestFor = scratch(Float32Array);
+const totalsFor = scratch(Int32Array);
+const bestFor = scratch(Int32Array);
 const placesFor = scratch(Int32Array);
 const matchedFor = scratch(Int32Array);
 
@@ -57,7 +58,7 @@ export function score(
     const isAccessory = at !== 0 && (accessories & at) === 0 && accessories > (at & -at);
     const sideBySide = Math.min(countBits(at & (at >> 1)), hits.length - 1);
     scores[doc] =
-      (((totals[doc]! + sideBySide * SIDE_BY_SIDE_BONUS) / hits.length) *
+      (((totals[doc]! / WEIGHT_UNIT + sideBySide * SIDE_BY_SIDE_BONUS) / hits.length) *
         (isAccessory ? ACCESSORY_FACTOR : 1)) /
       (1 + index.nameLengths[doc]! * PENALTY_PER_NAME_WORD);
     count++;

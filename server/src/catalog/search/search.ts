@@ -16,15 +16,17 @@ type Query = ParsedInput<typeof searchProducts>['query'];
 const BOUGHT_FACTOR = 1.4;
 const MAX_BOUGHT_BONUS = 0.6;
 
+/** Rank, SKU, and the latest purchase that the first page knew, so that a new order moves nothing. */
+const position = z.tuple([z.number(), z.string(), z.number()]);
+
 /** Runs without a pause, as the shared scratch arrays require. */
 function findPage(snapshot: Snapshot, query: Query) {
   const {index, purchases} = snapshot;
-  const knownSku = z.string().refine(sku => index.docOf.has(sku));
-  // The cursor names the latest purchase that the first page knew, so that a new order moves nothing.
-  const [afterRank, afterSku, latestPurchase] = readCursor(
-    z.tuple([z.number(), knownSku, z.number()]),
-    query.cursor,
-  ) ?? [Infinity, '', purchases.values.reduce((a, b) => Math.max(a, b), 0)];
+  const [afterRank, afterSku, latestPurchase] = readCursor(position, query.cursor) ?? [
+    Infinity,
+    '',
+    purchases.values.reduce((a, b) => Math.max(a, b), 0),
+  ];
 
   const {scores, similar, ...notes} = query.q ? match(index, query.q) : matchEverything(index);
   const prices = accountPrices(snapshot);

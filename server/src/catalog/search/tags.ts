@@ -46,9 +46,13 @@ function weigh(fields: number) {
   return best * (1 + confirmations);
 }
 
+/** Weights are whole numbers of this fraction, because V8 allocates for each float passed to a callback. */
+export const WEIGHT_UNIT = 1000;
+
 const WEIGHTS = Float32Array.from({length: FIELDS + 1}, (_unused, fields) => weigh(fields));
 
-export const weightOf = (tag: number) => WEIGHTS[tag & FIELDS]!;
+export const weightOf = (tag: number, worth: number) =>
+  Math.round(WEIGHTS[tag & FIELDS]! * worth * WEIGHT_UNIT);
 
 /** A code's tag. The higher one wins, within a product and between products. */
 export const CODE = {mentioned: 1, inName: 2, partNumber: 3, barcode: 4, sku: 5};
