@@ -69,7 +69,7 @@ export function findHeader(kind: Kind, text: Text): Header {
   const found = likeliestHeader(text, cell => byCode.has(normalizeCode(cell)));
   if (!found) {
     throw refusal({
-      message: `The file has no header row. Save it as "CSV UTF-8", with its columns named from: ${Object.keys(kind.columns).join(', ')}.`,
+      message: `The file has no header row, or is a workbook (.xlsx). Save it as "CSV UTF-8", with its columns named from: ${Object.keys(kind.columns).join(', ')}.`,
     });
   }
   const header: Header = {...found, positions: new Map(), ignored: []};
