@@ -76,9 +76,7 @@ test('with location, the map and the list select each other, and the position st
 });
 
 test('with location denied, a postal code finds the stores', async () => {
-  const {phone} = await buyerWith({'PAPER-1': 3}, {});
-  // Granting nothing denies the rest, where the default would leave a prompt open.
-  await phone.context.grantPermissions([]);
+  const {phone} = await buyerWith({'PAPER-1': 3}, {permissions: []});
   await phone.tab('Cart');
   await phone.tap('Store pickup', 'radio');
   await phone.see('Location is off');

@@ -10,7 +10,7 @@ const TILE_FILTERS = {
   light: '',
   dark: 'invert(0.9) hue-rotate(180deg) saturate(1.8) brightness(1.3)',
 };
-const FILL = {position: 'absolute', inset: 0, background: 'none'} as const;
+const FILL = {position: 'absolute', inset: 0, zIndex: 0, background: 'none'} as const;
 
 const cornersOf = ([west, south, east, north]: Bounds) =>
   L.latLngBounds([south, west], [north, east]);
@@ -79,7 +79,7 @@ export default function Leaflet({frame, pins, onPressPin, onMoved}: MapViewProps
 
   return (
     <>
-      <div ref={element} role="group" aria-label="Map of stores" style={{...FILL, zIndex: 0}} />
+      <div ref={element} role="group" aria-label="Map of stores" style={FILL} />
       {map &&
         pins.map(pin => (
           <Marker key={pin.id} map={map} pin={pin} onPress={() => onPressPin(pin.id)} />

@@ -5,6 +5,8 @@ import {readPosition} from '../../device/location';
 import {askPermission} from '../../device/permissions';
 
 const PATIENCE_MS = 5 * SECOND;
+/** The Geolocation API's error code, on phones too. */
+const PERMISSION_DENIED = 1;
 
 export type Position =
   | {status: 'locating' | 'denied' | 'unavailable'; point?: undefined}
@@ -15,8 +17,10 @@ async function locate(): Promise<Position> {
     return (await askPermission('location'))
       ? {status: 'found', point: await readPosition()}
       : {status: 'denied'};
-  } catch {
-    return {status: 'unavailable'};
+  } catch (error) {
+    // A browser may give its refusal only when the position is read.
+    const {code} = error as {code?: number};
+    return {status: code === PERMISSION_DENIED ? 'denied' : 'unavailable'};
   }
 }
 
