@@ -100,9 +100,6 @@ function fitAround(at: number, {tokens, prefixes}: Entry, query: Query): Fit | u
   const prefix = series.at(-1) ?? '';
   const lacksPrefix = prefixes.includes(prefix) && !typedSeries.join('').endsWith(prefix);
   const distance = (lacksPrefix ? 100 : 0) + untyped;
-  if (tokens[at] !== query.number) {
-    return hasStrayWord || typedSuffix ? undefined : {match: 'partial', distance};
-  }
   const shared = sharedStart(typedSuffix, suffix);
   // Letters that the model adds count for more than typed letters that it lacks.
   const suffixDistance = 1000 * (2 * (suffix.length - shared) + typedSuffix.length - shared);
@@ -112,7 +109,7 @@ function fitAround(at: number, {tokens, prefixes}: Entry, query: Query): Fit | u
   return {match: suffix === typedSuffix ? 'exact' : 'longer', distance: distance + suffixDistance};
 }
 
-const UNNUMBERED: Fit = {match: 'partial', distance: 0};
+const PARTIAL: Fit = {match: 'partial', distance: 0};
 
 const isBegun = (word: string, {key, tokens, brandKey}: Entry) =>
   brandKey.startsWith(word) ||
@@ -130,11 +127,17 @@ function fitOf(entry: Entry, query: Query): Fit | undefined {
   }
   const {number} = query;
   if (number === undefined) {
-    return query.lead.every(word => isBegun(word, entry)) ? UNNUMBERED : undefined;
+    return query.lead.every(word => isBegun(word, entry)) ? PARTIAL : undefined;
   }
-  const whole = tokens.lastIndexOf(number);
-  const at = whole >= 0 ? whole : tokens.findLastIndex(token => token.startsWith(number));
-  return at < 0 ? undefined : fitAround(at, entry, query);
+  const at = tokens.lastIndexOf(number);
+  if (at >= 0) {
+    return fitAround(at, entry, query);
+  }
+  const isUnfinished =
+    query.tail.length === 0 &&
+    tokens.some(token => token.startsWith(number)) &&
+    query.lead.every(word => isAmong(word, tokens, key));
+  return isUnfinished ? PARTIAL : undefined;
 }
 
 /** The best match first. A brand's near models are left out when it has an exact one. */
