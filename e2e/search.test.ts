@@ -76,7 +76,7 @@ test('scrolling a thousand results keeps few rows mounted', async () => {
         await phone.page.mouse.wheel(0, 3000);
         return (await rows.allInnerTexts()).some(text => text >= 'SKU BND-0200');
       },
-      {timeout: 60_000, interval: 100},
+      {timeout: 60_000, interval: 400},
     )
     .toBe(true);
   await expect.poll(() => rows.count(), {timeout: 30_000}).toBeLessThan(80);

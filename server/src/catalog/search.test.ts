@@ -47,7 +47,8 @@ await server.load('products', [
   item('PAD', 'Gel Mouse Pad'),
   item('BOARD', 'Cork Board, 2.5 ft'),
   item('OLDER', 'Quill', {status: 'discontinued', replaced_by: 'PEN-OLD', upc: '040000000099'}),
-  item('GONE', 'Blotter', {status: 'discontinued', replaced_by: 'GONE'}),
+  item('GONE', 'Blotter', {status: 'discontinued', replaced_by: 'GONE-TOO'}),
+  item('GONE-TOO', 'Inkpot', {status: 'discontinued', replaced_by: 'GONE'}),
 ]);
 const buyer = await (await server.newCompany()).signIn('buyer');
 
