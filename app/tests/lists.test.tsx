@@ -2,6 +2,7 @@ import notifee from '@notifee/react-native';
 import {screen, waitFor} from '@testing-library/react-native';
 import {eventually, placeOrder} from '../../testing/client';
 import {cartOf, listsOf, makeChanges} from '../../testing/edits';
+import {store} from '../src/features/store';
 import {control, openApp, openTab, program, see, seeNo, setOffline, tap, type} from './support/app';
 
 const PENS = 'Gel Pens, Black, 12 Pack';
@@ -125,6 +126,32 @@ test('a buyer orders from a company list, cannot change it, and skips what is di
   await tap('Add all to cart');
   await see('Discontinued · Replaced by PEN-1');
   await waitFor(async () => expect(await cartOf(buyer)).toEqual({'PEN-1': 4, 'COFFEE-1': 3}));
+});
+
+test('a list is made from a product, and a note is not lost without a question', async () => {
+  const approver = await (await program.newCompany()).signIn('approver');
+  await openApp(approver.email);
+  await openTab('Shop');
+  await type('Search products', 'Gel Pens');
+  await tap(/^Gel Pens/);
+  await tap('Add to list');
+  await tap('New list');
+  await type('List name', 'Lab');
+  await tap('Company', 'radio');
+  await tap('Create list');
+  await openTab('Home');
+  await tap(/^Lab/);
+  await tap(`Add note for ${PENS}`);
+  await type('Note', 'Fine tip only');
+  await tap('Close');
+  await tap('Keep editing');
+  await tap('Save note');
+  await tap(`Remove ${PENS}`);
+  await tap('Undo');
+  await waitFor(() => expect(store.getState().queue).toEqual([]));
+  expect(await listsOf(approver)).toMatchObject([
+    {name: 'Lab', scope: 'company', items: [{sku: 'PEN-1', qty: 1, note: 'Fine tip only'}]},
+  ]);
 });
 
 test("Reorder fills the cart at today's prices and says what it skipped", async () => {

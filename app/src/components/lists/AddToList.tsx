@@ -8,7 +8,7 @@ import {RowGroup} from '../Card';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 import {describeList, ListRow} from './ListRow';
-import {NewListSheet} from './NewListSheet';
+import {useNewListSheet} from './NewListSheet';
 
 function ListPicker({product, onClose}: {product: Product; onClose: () => void}) {
   const lists = useLists().filter(useMayEditList());
@@ -18,6 +18,10 @@ function ListPicker({product, onClose}: {product: Product; onClose: () => void})
     onClose();
     showToast(`Added to ${name}`);
   };
+  const newList = useNewListSheet({onCreated: addTo, onClose});
+  if (isCreating) {
+    return <Sheet {...newList} />;
+  }
   const rowFor = (list: ShoppingList) => {
     const isListed = list.items.some(item => item.sku === product.sku);
     const obstacle = isListed ? 'Already on this list' : problemAddingTo(list);
@@ -48,7 +52,6 @@ function ListPicker({product, onClose}: {product: Product; onClose: () => void})
       ) : (
         <Text tone="quiet">Start a list of what you order again and again.</Text>
       )}
-      {isCreating && <NewListSheet onCreated={addTo} onClose={() => setIsCreating(false)} />}
     </Sheet>
   );
 }

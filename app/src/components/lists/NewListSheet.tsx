@@ -3,8 +3,9 @@ import {listName, type ListScope} from '@supply/contract/lists';
 import {createList, problemCreating, useMayEditList} from '../../services/lists';
 import {FieldError} from '../Field';
 import {Segmented} from '../Segmented';
+import {Sheet} from '../Sheet';
 import {Text} from '../Text';
-import {TextSheet} from './TextSheet';
+import {useTextSheet} from './TextSheet';
 
 const SCOPES = [
   {value: 'personal', label: 'Personal'},
@@ -21,26 +22,30 @@ interface Props {
   onClose: () => void;
 }
 
-export function NewListSheet({onCreated, onClose}: Props) {
+export function useNewListSheet({onCreated, onClose}: Props) {
   const mayEdit = useMayEditList();
   const [scope, setScope] = useState<ListScope>('personal');
   const problem = problemCreating(scope);
-  return (
-    <TextSheet
-      title="New list"
-      label="List name"
-      rule={listName}
-      action="Create list"
-      disabled={!!problem}
-      onSave={name => onCreated(createList(name, scope), name)}
-      onClose={onClose}>
-      {mayEdit({scope: 'company'}) && (
-        <Segmented label="Who it is for" value={scope} options={SCOPES} onChange={setScope} />
-      )}
-      <Text variant="small" tone="quiet">
-        {AUDIENCE[scope]}
-      </Text>
-      <FieldError message={problem} />
-    </TextSheet>
-  );
+  return useTextSheet({
+    title: 'New list',
+    label: 'List name',
+    rule: listName,
+    action: 'Create list',
+    disabled: !!problem,
+    onSave: name => onCreated(createList(name, scope), name),
+    onClose,
+    children: (
+      <>
+        {mayEdit({scope: 'company'}) && (
+          <Segmented label="Who it is for" value={scope} options={SCOPES} onChange={setScope} />
+        )}
+        <Text variant="small" tone="quiet">
+          {AUDIENCE[scope]}
+        </Text>
+        <FieldError message={problem} />
+      </>
+    ),
+  });
 }
+
+export const NewListSheet = (props: Props) => <Sheet {...useNewListSheet(props)} />;

@@ -2,9 +2,9 @@ import {type ReactNode, useState} from 'react';
 import type {ZodType} from 'zod';
 import {problemWith} from '@supply/contract/fields';
 import {Button} from '../Button';
-import {Dialog} from '../Dialog';
 import {Field} from '../Field';
 import {Sheet} from '../Sheet';
+import {Text} from '../Text';
 
 interface Props {
   title: string;
@@ -18,8 +18,11 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Asks for one line of text, and asks again before throwing away what was typed. */
-export function TextSheet(props: Props) {
+/**
+ * The props of a `Sheet` that asks for one line of text, and asks again before throwing it away. Props,
+ * so that an open sheet can take them on: iOS cannot close two stacked modals at once.
+ */
+export function useTextSheet(props: Props) {
   const {title, label, rule, initial = '', action, disabled, onSave, onClose, children} = props;
   const [text, setText] = useState(initial);
   const [hasTried, setHasTried] = useState(false);
@@ -32,31 +35,35 @@ export function TextSheet(props: Props) {
       onSave(rule.parse(text));
     }
   };
-  return (
-    <Sheet
-      title={title}
-      onClose={() => (text.trim() === initial ? onClose() : setIsAsking(true))}
-      footer={<Button title={action} disabled={disabled} onPress={save} />}>
-      <Field
-        autoFocus
-        label={label}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={save}
-        returnKeyType="done"
-        error={hasTried ? problem : undefined}
-      />
-      {children}
-      {isAsking && (
-        <Dialog
-          title="Discard what you typed?"
-          message="It has not been saved."
-          confirm="Discard"
-          keep="Keep editing"
-          onConfirm={onClose}
-          onClose={() => setIsAsking(false)}
+  return {
+    title,
+    onClose: () => (text.trim() === initial ? onClose() : setIsAsking(true)),
+    footer: isAsking ? (
+      <>
+        <Text role="alert" variant="strong" className="text-center">
+          Discard what you typed?
+        </Text>
+        <Button variant="danger" title="Discard" onPress={onClose} />
+        <Button variant="secondary" title="Keep editing" onPress={() => setIsAsking(false)} />
+      </>
+    ) : (
+      <Button title={action} disabled={disabled} onPress={save} />
+    ),
+    children: (
+      <>
+        <Field
+          autoFocus
+          label={label}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={save}
+          returnKeyType="done"
+          error={hasTried ? problem : undefined}
         />
-      )}
-    </Sheet>
-  );
+        {children}
+      </>
+    ),
+  };
 }
+
+export const TextSheet = (props: Props) => <Sheet {...useTextSheet(props)} />;
