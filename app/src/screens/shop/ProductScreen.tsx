@@ -15,6 +15,7 @@ import {StockChip} from '../../components/product/StockChip';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {PickupAvailability} from '../../components/stores/PickupAvailability';
+import {PickupChip} from '../../components/stores/PickupChip';
 import {Text} from '../../components/Text';
 import type {ScreenProps} from '../../navigation/params';
 import {ApiError} from '../../services/api-error';
@@ -40,6 +41,7 @@ function Summary({product}: {product: ProductDetail}) {
       {!product.discontinued && <Price large product={product} />}
       <View className="flex-row flex-wrap gap-1">
         <StockChip product={product} />
+        <PickupChip product={product} />
         {savedCents > 0 && !product.discontinued && (
           <Chip tone="brand" label={`Contract price, saves ${formatCents(savedCents)}`} />
         )}

@@ -2,8 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 import {type FlatList, type TextInput, View} from 'react-native';
 import type {SearchFilters, SearchHit} from '@supply/contract/search';
 import {Banner} from '../../components/Banner';
-import {IconButton} from '../../components/Button';
 import {PagedScreen} from '../../components/ListScreen';
+import {ScanButton} from '../../components/product/ScanButton';
 import {SearchBar} from '../../components/SearchBar';
 import {useIsOnline} from '../../context/connectivity';
 import {useDebounced} from '../../hooks/use-debounced';
@@ -17,7 +17,7 @@ import {ResultCard} from './components/ResultCard';
 import {ResultsHeader} from './components/ResultsHeader';
 import {isFiltered} from './filters';
 
-export function ShopScreen({navigation, route: {params}}: ScreenProps<'Shop'>) {
+export function ShopScreen({route: {params}}: ScreenProps<'Shop'>) {
   const isOnline = useIsOnline();
   const myStore = useMyStore();
   const [typed, setTyped] = useState(params?.q ?? '');
@@ -67,13 +67,7 @@ export function ShopScreen({navigation, route: {params}}: ScreenProps<'Shop'>) {
               editable={isOnline}
               className={`flex-1 ${isOnline ? '' : 'bg-raised'}`}
             />
-            <IconButton
-              icon="barcode-outline"
-              tone="on-fill"
-              label="Scan a barcode"
-              onPress={() => navigation.navigate('Scanner')}
-              className="min-h-12 min-w-12 bg-brand-fill"
-            />
+            <ScanButton />
           </View>
           {isOnline && (
             <FilterBar
