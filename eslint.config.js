@@ -39,6 +39,11 @@ export default typescript.config(
           basePath: import.meta.dirname,
           zones: [
             {target: 'app', from: 'server'},
+            {
+              target: 'app',
+              from: 'contract/src/pickup-promise.ts',
+              message: 'Hermes lacks what it needs.',
+            },
             {target: 'server', from: 'app'},
             {target: 'contract', from: ['app', 'server']},
             {target: 'app/src/components', from: 'app/src/screens'},
@@ -50,6 +55,13 @@ export default typescript.config(
           ],
         },
       ],
+    },
+  },
+  {
+    files: ['app/src/**', 'contract/src/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-properties': ['error', {property: 'toSorted', message: 'Hermes lacks it.'}],
     },
   },
   // Metro takes assets by `require`, and its tools take CommonJS settings.

@@ -2,6 +2,7 @@ import {existsSync, readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {delimiter, join} from 'node:path';
 import {chromium} from 'playwright-core';
+import {overflowingText} from './overflow';
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
@@ -69,17 +70,26 @@ export async function openPhone(browser, program, contextOptions = {}) {
       await byRole('tab', 'Home').waitFor();
     },
 
-    /** Saves `e2e/shots/{name}-light.png` and `-dark.png`, and fails on a serious axe finding in either. */
+    /**
+     * Saves the screen to `e2e/shots` in both themes and on a small phone with doubled text. It fails on
+     * a serious axe finding, and on text that runs off the small screen or out of its control.
+     */
     async inspect(name) {
+      const viewport = page.viewportSize();
+      async function check(variant, find) {
+        await page.waitForTimeout(350);
+        await page.screenshot({path: join(SHOTS, `${name}-${variant}.png`)});
+        problems.push(...(await find()).map(finding => `${name} (${variant}): ${finding}`));
+      }
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({colorScheme});
-        await page.waitForTimeout(350);
-        await page.screenshot({path: join(SHOTS, `${name}-${colorScheme}.png`)});
-        const findings = await accessibilityFindings();
-        if (findings.length > 0) {
-          throw new Error(`${name} (${colorScheme}):\n${findings.join('\n')}`);
-        }
+        await check(colorScheme, accessibilityFindings);
       }
+      const largeText = await page.addStyleTag({content: 'html {font-size: 200%}'});
+      await page.setViewportSize({width: 320, height: 640});
+      await check('large', () => page.evaluate(overflowingText));
+      await largeText.evaluate(tag => tag.remove());
+      await page.setViewportSize(viewport);
     },
   };
   await phone.open();

@@ -69,7 +69,6 @@ test.each([
     const company = await server.newCompany();
     await fillCart(await company.signIn('buyer'), {'PAPER-1': 3});
     const buyer = await phoneOf(company.emails.buyer, options);
-    await buyer.context.grantPermissions(options.permissions);
     await buyer.tab('Cart');
     await buyer.tap('Store pickup', 'radio');
     if (location === 'denied') {

@@ -35,6 +35,7 @@ const placed = scene => scene.order();
 const waiting = scene => scene.order(scene.overLimit);
 const pickup = scene => scene.pickup();
 const atStore = scene => ({params: {id: scene.storeId}});
+const taxRates = () => ({params: {kind: 'tax-rates'}, body: 'region,rate_percent\nWY,4\n'});
 const newSession = async scene => ({
   body: {refreshToken: (await scene.program.signIn(await scene.newUser())).refreshToken},
 });
@@ -160,10 +161,10 @@ export const ROUTE_CASES = {
       text: 'On its way',
     })),
   ],
-  'POST /operator/import/:kind': [
-    OPERATOR,
-    () => ({params: {kind: 'tax-rates'}, body: 'region,rate_percent\nWY,4\n'}),
-  ],
+  'POST /operator/import/:kind': [OPERATOR, taxRates],
+  'POST /operator/import/:kind/progress': [OPERATOR, taxRates],
+  // A database in memory or on PostgreSQL has no files to send.
+  'GET /operator/backup': [{...OPERATOR, operator: 409}],
 };
 
 export const nameOf = ({method, path}) => `${method} ${path}`;

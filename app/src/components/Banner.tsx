@@ -34,6 +34,7 @@ export function Banner({
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}
+      aria-live={tone === 'bad' ? 'polite' : undefined}
       className={`flex-row gap-3 rounded-2xl p-3 ${TINT[tone]}`}>
       <Icon name={icon} tone={tone} />
       <View className="flex-1 gap-1">

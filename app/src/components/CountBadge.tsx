@@ -7,7 +7,7 @@ export function CountBadge({count}: {count: number}) {
     <View
       aria-hidden
       className="pointer-events-none absolute right-0.5 top-0 min-w-[18px] items-center rounded-full bg-bad-fill px-1 py-px">
-      <Text variant="caption" tone="on-fill" maxFontSizeMultiplier={1.2}>
+      <Text variant="badge" tone="on-fill" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import {Text} from './Text';
 
 export function FieldError({message}: {message?: string}) {
   return message ? (
-    <Text role="alert" variant="small" tone="bad">
+    <Text role="alert" aria-live="polite" variant="small" tone="bad">
       {message}
     </Text>
   ) : null;
@@ -29,7 +29,7 @@ export function Field({label, error, hint, className = '', ...input}: Props) {
         placeholderTextColor={colors.edge}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...input}
-        className={`rounded-xl border bg-card px-3 py-3 text-[16px] text-ink ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+        className={`rounded-xl border bg-card px-3 py-3 text-[1rem] text-ink ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
       />
       <FieldError message={error} />
       {!error && !!hint && (

@@ -5,10 +5,13 @@ import {Text} from './Text';
 
 export function OfflineBanner() {
   return useIsOnline() ? null : (
-    <View role="alert" className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
+    <View
+      role="alert"
+      aria-live="polite"
+      className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
       <Icon name="cloud-offline-outline" tone="warning" size={18} />
       <Text variant="caption" tone="warning" className="flex-1">
-        You are offline. Cart and list changes sync when you reconnect.
+        You are offline. Your changes will sync later.
       </Text>
     </View>
   );

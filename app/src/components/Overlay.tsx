@@ -10,7 +10,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** The dimmed layer under a sheet or dialog. A tap on it, Escape or Android's back closes it. */
+/**
+ * The dimmed layer under a sheet or dialog. A tap on it, Escape or Android's back closes it. Never nest
+ * two or swap one for another in one render: iOS can leave the first one up, swallowing taps.
+ */
 export function Overlay({title, onClose, className, children}: Props) {
   return (
     <Modal

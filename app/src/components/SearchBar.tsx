@@ -30,7 +30,7 @@ export function SearchBar({label, className = '', ...input}: Props) {
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         {...input}
-        className="min-w-0 flex-1 py-3 text-[16px] text-ink web:outline-none"
+        className="min-w-0 flex-1 py-3 text-[1rem] text-ink web:outline-none"
       />
       {input.value !== '' && (
         <IconButton

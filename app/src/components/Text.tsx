@@ -9,7 +9,9 @@ const VARIANTS = {
   small: 'text-sm',
   caption: 'text-xs font-semibold',
   label: 'text-xs font-bold uppercase tracking-wider',
-  header: 'text-lg font-semibold uppercase tracking-widest',
+  // In pixels, because the bars that hold these cannot grow with a browser's text size.
+  badge: 'text-[12px] font-semibold leading-[16px]',
+  header: 'text-[18px] font-semibold uppercase tracking-widest',
 };
 
 const TONES = {
@@ -28,5 +30,7 @@ interface Props extends TextProps {
 }
 
 export function Text({variant = 'body', tone = 'ink', className = '', ...props}: Props) {
-  return <NativeText {...props} className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} />;
+  return (
+    <NativeText {...props} className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`} />
+  );
 }

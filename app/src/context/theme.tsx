@@ -1,6 +1,6 @@
 import {vars} from 'nativewind';
-import {createContext, type ReactNode, useContext} from 'react';
-import {useColorScheme, View, type ViewProps} from 'react-native';
+import {createContext, type ReactNode, useContext, useEffect} from 'react';
+import {Appearance, useColorScheme, View, type ViewProps} from 'react-native';
 import {useAppSelector} from '../features/store';
 import {PALETTE, type Scheme} from '../theme/tokens';
 
@@ -17,6 +17,10 @@ const VARIABLES = {light: variablesOf('light'), dark: variablesOf('dark')};
 export function ThemeProvider({children}: {children: ReactNode}) {
   const choice = useAppSelector(state => state.appearance.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => {
+    // Carries the choice to the keyboard and other native parts. A browser has none, nor the method.
+    Appearance.setColorScheme?.(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
   return <SchemeContext value={choice === 'system' ? system : choice}>{children}</SchemeContext>;
 }
 

@@ -7,14 +7,20 @@ import {useColors} from '../context/theme';
 export function usePullToRefresh(refresh: (() => Promise<unknown>) | undefined) {
   const [isPulling, setIsPulling] = useState(false);
   const isOnline = useIsOnline();
-  const {brand} = useColors();
+  const {brand, card} = useColors();
   const onRefresh = () => {
     setIsPulling(true);
     void refresh?.().finally(() => setIsPulling(false));
   };
   return (
     refresh && (
-      <RefreshControl refreshing={isPulling && isOnline} onRefresh={onRefresh} tintColor={brand} />
+      <RefreshControl
+        refreshing={isPulling && isOnline}
+        onRefresh={onRefresh}
+        tintColor={brand}
+        colors={[brand]}
+        progressBackgroundColor={card}
+      />
     )
   );
 }

@@ -57,7 +57,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
                 className={`h-8 w-14 items-center justify-center rounded-2xl ${isActive ? 'bg-brand-tint' : ''}`}>
                 <Icon name={isActive ? icon : `${icon}-outline`} tone={tone} size={22} />
               </View>
-              <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {root}
               </Text>
             </Touchable>

@@ -28,6 +28,10 @@ export async function addGuards(
       },
     },
   });
+  // A client that has already hung up has no address left to count it by.
+  app.addHook('onRequest', ({ip}, _reply, next) =>
+    next(ip ? undefined : new ApiError(400, 'bad_request', 'The connection was closed.')),
+  );
   await app.register(rateLimit, {
     max: requestsPerMinute,
     timeWindow: MINUTE,

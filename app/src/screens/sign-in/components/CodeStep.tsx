@@ -8,6 +8,7 @@ import {Text} from '../../../components/Text';
 import {fieldErrorsOf} from '../../../services/api-error';
 import {useCaughtCode, useDemoPeople, useRequestCode, useVerify} from '../../../services/auth';
 import {showToast} from '../../../utils/toasts';
+import {useAndroidBack} from '../use-android-back';
 
 export function CodeStep({email, onBack}: {email: string; onBack: () => void}) {
   const [code, setCode] = useState('');
@@ -15,6 +16,7 @@ export function CodeStep({email, onBack}: {email: string; onBack: () => void}) {
   const resend = useRequestCode();
   const caughtCode = useCaughtCode(email, useDemoPeople().length > 0);
   const codeError = fieldErrorsOf(verify.error).code;
+  useAndroidBack(onBack);
 
   const enter = (typed: string) => {
     const digits = typed.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);

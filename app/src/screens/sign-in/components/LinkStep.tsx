@@ -5,10 +5,12 @@ import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {APP_SCHEME} from '../../../navigation/scheme';
 import {useVerify} from '../../../services/auth';
+import {useAndroidBack} from '../use-android-back';
 
 /** Waits for a tap, because mail scanners open links too. */
 export function LinkStep({token, onBack}: {token: string; onBack: () => void}) {
   const verify = useVerify();
+  useAndroidBack(onBack);
   return (
     <Card>
       <Text role="heading" variant="heading">
