@@ -1,16 +1,17 @@
 import {defineConfig} from 'vitest/config';
 
-const PATIENT = {testTimeout: 120_000, hookTimeout: 120_000};
+// Files in one worker share their modules, which spares each of them compiling the embedded database.
+const SHARED = {testTimeout: 120_000, hookTimeout: 120_000, isolate: false};
 
 export default defineConfig({
   test: {
     projects: [
-      {test: {name: 'api', include: ['{contract,server}/**/*.test.ts'], ...PATIENT}},
+      {test: {...SHARED, name: 'api', include: ['{contract,server}/**/*.test.ts']}},
       {
         test: {
+          ...SHARED,
           name: 'journeys',
           include: ['e2e/**/*.test.ts'],
-          ...PATIENT,
           expect: {poll: {timeout: 20_000}},
         },
       },

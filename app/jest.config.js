@@ -24,7 +24,8 @@ module.exports = {
     './tests/support/store-mocks.js',
   ],
   testMatch: ['**/*.test.{ts,tsx}'],
-
+  // On a cold cache every worker would compile all of React Native for itself.
+  maxWorkers: 1,
   transform: {'\\.m?[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
   // Under Node, axios must use its HTTP adapter to reach the real server.

@@ -28,6 +28,9 @@ export async function startService(settings: Settings, options: ServiceOptions =
   const {db, embedded} = await openDatabase(settings, app.log);
   const mailer = createTransport({
     url: settings.smtpUrl,
+    pool: true,
+    // The outbox does the retrying.
+    maxRequeues: 0,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -24,7 +24,8 @@ function createMap(element: HTMLElement) {
     zoomSnap: 0.5,
     zoomControl: false,
     attributionControl: false,
-    // Leaflet's animation ends on a timer, which throws once the map is gone.
+    // Both of these end on a timer, which throws once the map is gone.
+    trackResize: false,
     zoomAnimation: false,
   });
   for (const {minZoom, maxZoom, bounds} of TILE_AREAS) {

@@ -90,6 +90,7 @@ describe('spend', () => {
           status: order.firstStatus,
           fulfillment: 'ship',
           place: '{}',
+          lines: '[]',
           costCenter: order.costCenter,
           payment: 'account',
           subtotalCents: sum(order.lines, lineTotal),

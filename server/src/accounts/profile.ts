@@ -5,38 +5,41 @@ import type {Caller} from '../platform/caller';
 import type {Db} from '../platform/database/db';
 import {found, invalid} from '../platform/errors';
 
+/** For a row of `users`: their own choice, unless the back office has since retired that address. */
+export const defaultShipToId = sql<string>`coalesce((
+  select id from addresses chosen
+  where chosen.id = users.chosen_ship_to_id and chosen.company_id = users.company_id and not chosen.retired
+), users.default_ship_to_id)`;
+
 export async function loadProfile(db: Db, caller: Caller): Promise<Profile> {
-  const {addresses, approver, chosenShipToId, defaultShipToId, chosenCostCenter, ...company} =
-    await db
-      .selectFrom('users')
-      .innerJoin('companies', 'companies.id', 'users.companyId')
-      .where('users.id', '=', caller.id)
-      .select(['chosenShipToId', 'defaultShipToId', 'chosenCostCenter'])
-      .select(['companies.id', 'companies.name', 'terms', 'repName', 'repEmail', 'repPhone'])
-      .select(eb => [
-        jsonObjectFrom(
-          eb
-            .selectFrom('users as approvers')
-            .select(['id', 'name', 'email'])
-            .select(sql<boolean>`active and role <> 'buyer'`.as('available'))
-            .whereRef('approvers.id', '=', 'users.approverId'),
-        ).as('approver'),
-        jsonArrayFrom(
-          eb
-            .selectFrom('addresses')
-            .select(['id', 'label', 'line1', 'city', 'region', 'postal'])
-            .whereRef('addresses.companyId', '=', 'companies.id')
-            .where('addresses.retired', '=', false)
-            .orderBy('label'),
-        ).as('addresses'),
-      ])
-      .executeTakeFirstOrThrow();
-  // The back office may since have retired what the user chose.
-  const chosenShipTo = addresses.find(address => address.id === chosenShipToId);
+  const {addresses, approver, shipToId, chosenCostCenter, ...company} = await db
+    .selectFrom('users')
+    .innerJoin('companies', 'companies.id', 'users.companyId')
+    .where('users.id', '=', caller.id)
+    .select([defaultShipToId.as('shipToId'), 'chosenCostCenter'])
+    .select(['companies.id', 'companies.name', 'terms', 'repName', 'repEmail', 'repPhone'])
+    .select(eb => [
+      jsonObjectFrom(
+        eb
+          .selectFrom('users as approvers')
+          .select(['id', 'name', 'email'])
+          .select(sql<boolean>`active and role <> 'buyer'`.as('available'))
+          .whereRef('approvers.id', '=', 'users.approverId'),
+      ).as('approver'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('addresses')
+          .select(['id', 'label', 'line1', 'city', 'region', 'postal'])
+          .whereRef('addresses.companyId', '=', 'companies.id')
+          .where('addresses.retired', '=', false)
+          .orderBy('label'),
+      ).as('addresses'),
+    ])
+    .executeTakeFirstOrThrow();
   return {
     user: {
       ...caller,
-      defaultShipToId: chosenShipTo?.id ?? defaultShipToId,
+      defaultShipToId: shipToId,
       defaultCostCenter: caller.company.costCenters.find(name => name === chosenCostCenter) ?? null,
     },
     company: {...company, ...caller.company, accountNumber: company.id},

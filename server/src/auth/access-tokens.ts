@@ -1,5 +1,5 @@
 import {jwtVerify, SignJWT} from 'jose';
-import {MINUTE, shifted} from '@supply/contract/time';
+import {MINUTE, SECOND, shifted} from '@supply/contract/time';
 import type {Context} from '../platform/context';
 import {unauthorized} from '../platform/errors';
 
@@ -13,14 +13,25 @@ export const signAccessToken = ({signingKey, now}: Context, userId: string, sess
     .setExpirationTime(shifted(now(), LIFETIME_MS))
     .sign(signingKey);
 
-export async function sessionIdIn({signingKey, now}: Context, token: string) {
-  try {
-    const {payload} = await jwtVerify<{sid: string}>(token, signingKey, {
-      algorithms: ['HS256'],
-      currentDate: now(),
-    });
-    return payload.sid;
-  } catch {
-    throw unauthorized();
+const MAX_REMEMBERED = 10_000;
+
+/** Checking a signature costs more than the rest of a simple request, and its outcome never changes. */
+const verified = new Map<string, {signingKey: Buffer; sid: string; exp: number}>();
+
+async function verify({signingKey, now}: Context, token: string) {
+  const {payload} = await jwtVerify<{sid: string; exp: number}>(token, signingKey, {
+    algorithms: ['HS256'],
+    currentDate: now(),
+  }).catch(() => Promise.reject(unauthorized()));
+  if (verified.size >= MAX_REMEMBERED) {
+    verified.clear();
   }
+  verified.set(token, {signingKey, sid: payload.sid, exp: payload.exp});
+  return payload.sid;
+}
+
+export function sessionIdIn(ctx: Context, token: string) {
+  const known = verified.get(token);
+  const isGood = known?.signingKey === ctx.signingKey && ctx.now().getTime() < known.exp * SECOND;
+  return isGood ? known.sid : verify(ctx, token);
 }

@@ -3,18 +3,31 @@ import type {Cart, CartLine} from '@supply/contract/cart';
 import {type ProductRow, productRows, toProduct} from '../catalog/products';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
+import {compiled} from '../platform/database/compiled';
 import type {Db} from '../platform/database/db';
 
 export type CartHead = Omit<Cart, 'lines'>;
 
-/** Makes this user's other edits and submits wait until the transaction ends. */
-export const lockCart = (db: Db, userId: string): Promise<CartHead> =>
+const lock = compiled((db, {userId}: {userId: string}) =>
   db
     .insertInto('carts')
     .values({userId})
     .onConflict(existing => existing.column('userId').doUpdateSet({userId}))
-    .returning(['version', 'fulfillment', 'storeId'])
-    .executeTakeFirstOrThrow();
+    .returning(['version', 'fulfillment', 'storeId']),
+);
+
+const linesOf = compiled((db, {id, companyId}: Caller) =>
+  productRows(db, companyId)
+    .innerJoin('cartLines', 'cartLines.sku', 'products.sku')
+    .where('cartLines.userId', '=', id)
+    .where(sql<boolean>`cart_lines.qty > 0`)
+    .select('cartLines.qty')
+    .orderBy('cartLines.position'),
+);
+
+/** Makes this user's other edits and submits wait until the transaction ends. */
+export const lockCart = async (db: Db, userId: string): Promise<CartHead> =>
+  (await lock(db, {userId}))[0]!;
 
 export const toCartLine = (row: ProductRow & {qty: number}): CartLine => ({
   sku: row.sku,
@@ -25,14 +38,7 @@ export const toCartLine = (row: ProductRow & {qty: number}): CartLine => ({
 
 /** Call it with the cart locked, so that the version belongs to the lines. */
 export async function loadCart(db: Db, caller: Caller, head: CartHead): Promise<Cart> {
-  const rows = await productRows(db, caller.companyId)
-    .innerJoin('cartLines', 'cartLines.sku', 'products.sku')
-    .where('cartLines.userId', '=', caller.id)
-    .where('cartLines.qty', '>', 0)
-    .select('cartLines.qty')
-    .orderBy('cartLines.position')
-    .execute();
-  return {...head, lines: rows.map(toCartLine)};
+  return {...head, lines: (await linesOf(db, caller)).map(toCartLine)};
 }
 
 /** Takes what was ordered out of the cart and leaves the rest. */

@@ -1,6 +1,7 @@
 import {type InferResult, sql} from 'kysely';
 import {CATEGORY_SEPARATOR, type Product} from '@supply/contract/products';
 import {categoryPictureUrl} from '../media/category-picture';
+import {compiled} from '../platform/database/compiled';
 import type {Db} from '../platform/database/db';
 import {availableQty, WAREHOUSE} from '../stock/stock';
 
@@ -39,6 +40,13 @@ export const productRows = (db: Db, companyId: string, locationId = WAREHOUSE) =
   ]);
 
 export type ProductRow = InferResult<ReturnType<typeof productRows>>[number];
+
+export const productsBySku = compiled(
+  (db, args: {companyId: string; locationId: string; skus: string[]}) =>
+    productRows(db, args.companyId, args.locationId).where(
+      sql<boolean>`products.sku = any(${args.skus})`,
+    ),
+);
 
 export const toProduct = (row: ProductRow): Product => ({
   sku: row.sku,

@@ -74,7 +74,7 @@ test('serve has no demo, guards its replies, logs no secrets and stops cleanly',
         .trim()
         .split('\n')
         .map(line => JSON.parse(line).route),
-    ).toContain('/me');
+    ).toContain('/auth/verify');
     for (const secret of [
       `"${code}"`,
       link.split('=')[1],

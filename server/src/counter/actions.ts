@@ -32,14 +32,8 @@ export const markReady = (ctx: Context, orderId: string) =>
 
 export const cannotFill = (ctx: Context, orderId: string, skus: string[]) =>
   inTransaction(ctx, async tx => {
-    const {storeId, place} = await lockOrder(tx, orderId);
-    const short = await tx.db
-      .selectFrom('orderLines')
-      .select(['sku', 'name'])
-      .where('orderId', '=', orderId)
-      .where('sku', 'in', skus)
-      .orderBy('position')
-      .execute();
+    const {storeId, place, lines} = await lockOrder(tx, orderId);
+    const short = lines.filter(line => skus.includes(line.sku));
     if (short.length !== new Set(skus).size) {
       throw invalid('skus', 'Name only items that are on this order.');
     }

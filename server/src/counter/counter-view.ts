@@ -1,31 +1,32 @@
 import {type InferResult, sql} from 'kysely';
 import {type CounterOrder, RESHELVE_AFTER_DAYS} from '@supply/contract/counter';
 import {DAY, shifted} from '@supply/contract/time';
-import {orderViews} from '../orders/order-view';
+import {orderFor} from '../orders/order-view';
 import type {OrderRow} from '../orders/tables';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 
 const counterViews = (db: Db) =>
-  orderViews(db)
+  db
+    .selectFrom('orders')
     .innerJoin('companies', 'companies.id', 'orders.companyId')
-    .select('companies.name as companyName');
+    .select(['companies.name as companyName', 'readyAt', orderFor(null).as('order')]);
 
-export const mayReshelve = ({status, readyAt}: OrderRow, now: Date) =>
+export const mayReshelve = ({status, readyAt}: Pick<OrderRow, 'status' | 'readyAt'>, now: Date) =>
   status === 'ready_for_pickup' &&
   readyAt !== null &&
   shifted(readyAt, RESHELVE_AFTER_DAYS * DAY) <= now;
 
 const toCounterOrder = (
-  row: InferResult<ReturnType<typeof counterViews>>[number],
+  {order, companyName, readyAt}: InferResult<ReturnType<typeof counterViews>>[number],
   now: Date,
 ): CounterOrder => ({
-  ...row,
-  buyerName: row.userName,
-  collectorName: row.collector?.name ?? null,
-  readyBy: row.readyBy?.toISOString() ?? null,
-  isLate: row.status === 'submitted' && row.readyBy !== null && row.readyBy < now,
-  mayReshelve: mayReshelve(row, now),
+  ...order,
+  companyName,
+  buyerName: order.userName,
+  collectorName: order.collector?.name ?? null,
+  isLate: order.status === 'submitted' && order.readyBy !== null && new Date(order.readyBy) < now,
+  mayReshelve: mayReshelve({status: order.status, readyAt}, now),
 });
 
 export const loadCounterOrder = async ({db, now}: Context, orderId: string) =>

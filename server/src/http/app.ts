@@ -1,11 +1,7 @@
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyInstance, LogController} from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import {jsonSchemaTransform, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Context} from '../platform/context';
 import type {Endpoint} from '../platform/endpoint';
 import {notFound} from '../platform/errors';
@@ -14,6 +10,7 @@ import {replyWithError} from './error-replies';
 import {addGuards} from './guards';
 import {loggerOptions, logRequests} from './logging';
 import {mountEndpoints} from './mount';
+import {serializerFor} from './serializer';
 import {serveWebApp} from './web-app';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -30,7 +27,7 @@ export const createApp = (settings: Settings) =>
 
 export async function addRoutes(app: FastifyInstance, ctx: Context, endpoints: Endpoint[]) {
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializerFor);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound('Route')));
   // Files are left as a stream, for their route to read at its own pace.

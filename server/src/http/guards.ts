@@ -1,37 +1,44 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance} from 'fastify';
 import {MINUTE} from '@supply/contract/time';
 import {ApiError} from '../platform/errors';
 import type {Settings} from '../platform/settings';
 
+const CONTENT_POLICY = [
+  "default-src 'self'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  // React Native's styles are written into the page.
+  "style-src 'self' 'unsafe-inline'",
+  // A catalog may keep its pictures elsewhere.
+  "img-src 'self' data: blob: https:",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'self'",
+  "frame-ancestors 'none'",
+];
+
+const SECURITY_HEADERS = {
+  'content-security-policy': CONTENT_POLICY.join('; '),
+  'cross-origin-opener-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+};
+
 /** Security headers, and a cap on requests from one network address. */
 export async function addGuards(
   app: FastifyInstance,
   {publicUrl, requestsPerMinute = 6000}: Settings,
 ) {
-  await app.register(helmet, {
-    strictTransportSecurity: !!publicUrl?.startsWith('https:'),
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        // React Native's styles are written into the page.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        // A catalog may keep its pictures elsewhere.
-        imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
+  const headers = {
+    ...SECURITY_HEADERS,
+    ...(publicUrl?.startsWith('https:') && {'strict-transport-security': 'max-age=31536000'}),
+  };
+  app.addHook('onRequest', ({ip}, reply, next) => {
+    reply.headers(headers);
+    // A client that has already hung up has no address left to count it by.
+    next(ip ? undefined : new ApiError(400, 'bad_request', 'The connection was closed.'));
   });
-  // A client that has already hung up has no address left to count it by.
-  app.addHook('onRequest', ({ip}, _reply, next) =>
-    next(ip ? undefined : new ApiError(400, 'bad_request', 'The connection was closed.')),
-  );
   await app.register(rateLimit, {
     max: requestsPerMinute,
     timeWindow: MINUTE,

@@ -8,10 +8,14 @@ export const loggerOptions = (level: string) => ({
   },
 });
 
-/** One line a request. It names the route, not the address, so that nothing a user typed is logged. */
+/**
+ * One line a request, successful reads at `debug` only. It names the route, not the address, so that
+ * nothing a user typed is logged.
+ */
 export function logRequests(app: FastifyInstance) {
   app.addHook('onResponse', ({log, method, routeOptions, ip}, {statusCode, elapsedTime}, next) => {
-    log.info(
+    const level = method === 'GET' && statusCode < 400 ? 'debug' : 'info';
+    log[level](
       {method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), ip},
       'Request',
     );

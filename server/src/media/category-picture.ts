@@ -68,8 +68,7 @@ const RULES = Object.entries(CATEGORY_WORDS).map(([drawing, beginnings]) => ({
   pattern: new RegExp(`\\b(${beginnings})`, 'i'),
 }));
 
-/** The picture for a product that has none of its own, by the deepest level of its category that is known. */
-export function categoryPictureUrl(category: string) {
+function pictureFor(category: string) {
   for (const level of category.split(CATEGORY_SEPARATOR).reverse()) {
     const rule = RULES.find(({pattern}) => pattern.test(level));
     if (rule) {
@@ -77,4 +76,13 @@ export function categoryPictureUrl(category: string) {
     }
   }
   return '/media/drawings/box';
+}
+
+const pictures = new Map<string, string>();
+
+/** The picture for a product that has none of its own, by the deepest level of its category that is known. */
+export function categoryPictureUrl(category: string) {
+  const url = pictures.get(category) ?? pictureFor(category);
+  pictures.set(category, url);
+  return url;
 }

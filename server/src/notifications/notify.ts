@@ -1,5 +1,7 @@
+import {sql} from 'kysely';
 import {type NotificationType, TOGGLE_FOR} from '@supply/contract/notifications';
 import type {Context} from '../platform/context';
+import {compiled} from '../platform/database/compiled';
 import {type Mail, queueMail} from '../platform/mail';
 
 export interface Notice {
@@ -13,6 +15,27 @@ export interface Notice {
   alsoByMail?: boolean | Pick<Mail, 'body' | 'attachments'>;
 }
 
+/** Also returns the addresses of those whose toggle is on. */
+const addToInboxes = compiled(
+  (
+    _db,
+    args: Omit<Notice, 'alsoByMail'> & {
+      userIds: string[];
+      orderId: string;
+      toggle: string;
+      now: Date;
+    },
+  ) =>
+    sql<{email: string}>`
+    with added as (
+      insert into notifications (user_id, order_id, type, title, body, created_at)
+      select unnest(${args.userIds}::uuid[]), ${args.orderId}, ${args.type}, ${args.title}, ${args.body}, ${args.now}
+    )
+    select email from users left join notification_prefs on user_id = users.id
+    where users.id = any(${args.userIds}) and active
+      and case ${args.toggle} when 'orderStatus' then order_status when 'shipping' then shipping else approvals end is not false`,
+);
+
 export async function notify(
   tx: Context,
   userIds: string[],
@@ -22,19 +45,14 @@ export async function notify(
   if (userIds.length === 0) {
     return;
   }
-  await tx.db
-    .insertInto('notifications')
-    .values(userIds.map(userId => ({userId, orderId, ...notice, createdAt: tx.now()})))
-    .execute();
+  const recipients = await addToInboxes(tx.db, {
+    ...notice,
+    userIds,
+    orderId,
+    toggle: TOGGLE_FOR[notice.type],
+    now: tx.now(),
+  });
   if (alsoByMail) {
-    const recipients = await tx.db
-      .selectFrom('users')
-      .leftJoin('notificationPrefs', 'notificationPrefs.userId', 'users.id')
-      .where('users.id', 'in', userIds)
-      .where('active', '=', true)
-      .where(TOGGLE_FOR[notice.type], 'is not', false)
-      .select('email')
-      .execute();
     const extra = alsoByMail === true ? undefined : alsoByMail;
     const link = `Open the order:\n${tx.publicUrl()}/app/orders/${orderId}`;
     const body = [notice.body, extra?.body, link].filter(Boolean).join('\n\n');

@@ -2,9 +2,10 @@ import {sql} from 'kysely';
 import type {QuoteRequest} from '@supply/contract/checkout';
 import {readyBy} from '@supply/contract/pickup-promise';
 import type {Place} from '@supply/contract/profile';
-import {loadProfile} from '../accounts/profile';
+import {defaultShipToId} from '../accounts/profile';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
+import {compiled} from '../platform/database/compiled';
 import {invalid} from '../platform/errors';
 
 export interface Destination {
@@ -20,23 +21,34 @@ const taxRateIn = (table: string) =>
     select rate_ppm from tax_rates where tax_rates.region in (upper(${sql.ref(`${table}.region`)}), '*')
     order by tax_rates.region = '*' limit 1), 0)`.as('taxRatePpm');
 
+const addressOf = compiled(
+  (db, args: {userId: string; companyId: string; shipToId: string | null}) =>
+    db
+      .selectFrom('addresses')
+      .where(
+        'id',
+        '=',
+        sql<string>`coalesce(${args.shipToId}, (select ${defaultShipToId} from users where id = ${args.userId}))`,
+      )
+      .where('companyId', '=', args.companyId)
+      .where('retired', '=', false)
+      .select(['id', 'label', 'line1', 'city', 'region', 'postal', taxRateIn('addresses')]),
+);
+
 async function shipTo(
   {db}: Context,
   caller: Caller,
   chosenId?: string | null,
 ): Promise<Destination> {
-  const shipToId = chosenId ?? (await loadProfile(db, caller)).user.defaultShipToId;
-  const address = await db
-    .selectFrom('addresses')
-    .where('id', '=', shipToId)
-    .where('companyId', '=', caller.companyId)
-    .where('retired', '=', false)
-    .select(['label', 'line1', 'city', 'region', 'postal', taxRateIn('addresses')])
-    .executeTakeFirst();
+  const [address] = await addressOf(db, {
+    userId: caller.id,
+    companyId: caller.companyId,
+    shipToId: chosenId ?? null,
+  });
   if (!address) {
     throw invalid('shipToId', "Choose one of your company's addresses.");
   }
-  const {taxRatePpm, ...place} = address;
+  const {id: shipToId, taxRatePpm, ...place} = address;
   return {shipToId, storeId: null, place, taxRatePpm, readyBy: null};
 }
 

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {type Expression, sql} from 'kysely';
 import {z} from 'zod';
 import {moment, text} from '@supply/contract/fields';
 import {RECENT_ORDER_DAYS} from '@supply/contract/limits';
@@ -8,9 +8,10 @@ import {DAY, shifted} from '@supply/contract/time';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
+import {JsonText} from '../platform/endpoint';
 import {found} from '../platform/errors';
 import {readCursor, toPage} from '../platform/paging';
-import {orderViews, toOrder} from './order-view';
+import {orderFor} from './order-view';
 import {visibleTo} from './visibility';
 
 interface Paging {
@@ -20,29 +21,27 @@ interface Paging {
 
 const position = z.tuple([moment, text(40)]);
 
+/** The orders stay JSON text from the database to the wire, since reading them would triple the cost. */
 async function pageOfOrders(
-  query: ReturnType<typeof orderViews>,
+  db: Db,
   caller: Caller,
-  {cursor, limit}: Paging,
-  direction: 'asc' | 'desc',
+  matches: Expression<boolean>,
+  {cursor, limit, direction, total}: Paging & {direction: 'asc' | 'desc'; total?: number},
 ) {
   const after = readCursor(position, cursor);
-  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const [beyond, order] = direction === 'asc' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
   const rest = after
-    ? query.where(
-        sql<boolean>`(orders.created_at, orders.number) ${beyond} (${new Date(after[0])}, ${after[1]})`,
-      )
-    : query;
-  const rows = await rest
-    .orderBy('orders.createdAt', direction)
-    .orderBy('orders.number', direction)
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows.map(row => toOrder(row, caller.id)),
-    limit,
-    order => [order.createdAt, order.number],
-  );
+    ? sql`(created_at, number) ${beyond} (${new Date(after[0])}, ${after[1]})`
+    : sql`true`;
+  const {rows} = await sql<{createdAt: Date; number: string; json: string}>`
+    select created_at, number, ${orderFor(caller.id)}::text as json
+    from (
+      select * from orders where ${matches} and ${rest}
+      order by created_at ${order}, number ${order} limit ${sql.lit(limit + 1)}) orders
+    order by created_at ${order}, number ${order}`.execute(db);
+  const {items, nextCursor} = toPage(rows, limit, row => [row.createdAt, row.number]);
+  const others = JSON.stringify({nextCursor, total}).slice(1);
+  return new JsonText(`{"items":[${items.map(row => row.json).join()}],${others}`);
 }
 
 /** The moment at which a date, plus some days, starts in a time zone. */
@@ -71,33 +70,31 @@ export function findOrders({db, now}: Context, caller: Caller, filters: OrderFil
     filters.discounted && hasLine(sql`unit_price_cents <> list_price_cents`),
     sku && hasLine(sql`sku = ${sku}`),
   ].filter(condition => !!condition);
-  return pageOfOrders(
-    orderViews(db).where(eb => eb.and(conditions)),
-    caller,
-    filters,
-    'desc',
-  );
+  return pageOfOrders(db, caller, sql<boolean>`${sql.join(conditions, sql` and `)}`, {
+    ...filters,
+    direction: 'desc',
+  });
 }
 
 export async function findOrder(db: Db, caller: Caller, orderId: string) {
-  const row = await orderViews(db)
+  const row = await db
+    .selectFrom('orders')
+    .select(orderFor(caller.id).as('order'))
     .where('orders.id', '=', orderId)
     .where(visibleTo(caller))
     .executeTakeFirst();
-  return toOrder(found(row, 'Order'), caller.id);
+  return found(row, 'Order').order;
 }
 
 export async function findApprovals(db: Db, caller: Caller, paging: Paging) {
   if (!canApprove(caller)) {
     return {items: [], nextCursor: null, total: 0};
   }
-  const waiting = orderViews(db)
-    .where(sql<boolean>`orders.status = 'pending_approval'`)
-    .where(visibleTo(caller))
-    .where('orders.userId', '<>', caller.id);
-  const {total} = await waiting
-    .clearSelect()
+  const isWaiting = sql<boolean>`status = 'pending_approval' and ${visibleTo(caller)} and user_id <> ${caller.id}`;
+  const {total} = await db
+    .selectFrom('orders')
+    .where(isWaiting)
     .select(eb => eb.fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
-  return {...(await pageOfOrders(waiting, caller, paging, 'asc')), total};
+  return pageOfOrders(db, caller, isWaiting, {...paging, direction: 'asc', total});
 }

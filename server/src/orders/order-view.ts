@@ -1,54 +1,37 @@
-import {type InferResult, sql} from 'kysely';
+import {sql} from 'kysely';
 import type {Order} from '@supply/contract/orders';
+import {compiled} from '../platform/database/compiled';
 import type {Db} from '../platform/database/db';
 
-const nameOf = (column: string) =>
-  sql<string>`(select name from users where id = ${sql.ref(column)})`;
+const iso = (column: string) =>
+  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-const lines = sql<Order['lines']>`(
-  select json_agg(json_build_object(
-    'sku', sku, 'name', name, 'uom', uom, 'categoryPath', category_path, 'imageUrl', image_url,
-    'qty', qty, 'unitPriceCents', unit_price_cents, 'listPriceCents', list_price_cents
-  ) order by position) from order_lines where order_id = orders.id)`;
+const FIELDS_FOR_ALL = sql.raw(`
+  'id', orders.id, 'number', orders.number, 'status', orders.status, 'companyId', orders.company_id,
+  'userId', orders.user_id, 'userName', (select name from users where id = orders.user_id),
+  'approverId', orders.approver_id, 'approverName', (select name from users where id = orders.approver_id),
+  'fulfillment', fulfillment, 'storeId', store_id, 'shipToId', ship_to_id, 'place', place,
+  'poNumber', po_number, 'costCenter', cost_center, 'payment', payment, 'rejectReason', reject_reason,
+  'subtotalCents', subtotal_cents, 'taxCents', tax_cents, 'totalCents', total_cents,
+  'collector', collector, 'shortSkus', short_skus, 'readyBy', ${iso('ready_by')},
+  'createdAt', ${iso('orders.created_at')}, 'updatedAt', ${iso('orders.updated_at')},
+  'lines', orders.lines,
+  'history', (select json_agg(change) from (
+    select ${iso('at')} as at, status, by_name as by, note
+    from order_history where order_id = orders.id order by position) change),
+  'shipments', (select coalesce(json_agg(shipment), '[]') from (
+    select id, order_id as "orderId", carrier, tracking_number as "trackingNumber", events
+    from shipments where order_id = orders.id order by tracking_number) shipment)`);
 
-const history = sql<Order['history']>`(
-  select json_agg(json_build_object(
-    'at', to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-    'status', status, 'by', by_name, 'note', note
-  ) order by position) from order_history where order_id = orders.id)`;
+/** A row of `orders` as the contract's Order. `viewerId` is null for the operator and for store staff. */
+export const orderFor = (viewerId: string | null) =>
+  sql<Order>`json_build_object(${FIELDS_FOR_ALL}, 'pickupCode',
+    case when orders.user_id = ${viewerId} and orders.status = 'ready_for_pickup' then pickup_code end)`;
 
-const shipments = sql<Order['shipments']>`(
-  select coalesce(json_agg(json_build_object(
-    'id', id, 'orderId', order_id, 'carrier', carrier, 'trackingNumber', tracking_number, 'events', events
-  ) order by tracking_number), '[]') from shipments where order_id = orders.id)`;
+const orderById = compiled((db, {id, viewerId}: {id: string; viewerId: string | null}) =>
+  db.selectFrom('orders').where('id', '=', id).select(orderFor(viewerId).as('order')),
+);
 
-/** Selects what `toOrder` needs. Add filters to it. */
-export const orderViews = (db: Db) =>
-  db
-    .selectFrom('orders')
-    .selectAll('orders')
-    .select([
-      nameOf('orders.userId').as('userName'),
-      nameOf('orders.approverId').$castTo<string | null>().as('approverName'),
-      lines.as('lines'),
-      history.as('history'),
-      shipments.as('shipments'),
-    ]);
-
-export type OrderView = InferResult<ReturnType<typeof orderViews>>[number];
-
-/** `viewerId` is null for the operator and for store staff. */
-export const toOrder = (row: OrderView, viewerId: string | null): Order => ({
-  ...row,
-  pickupCode: viewerId === row.userId && row.status === 'ready_for_pickup' ? row.pickupCode : null,
-  readyBy: row.readyBy?.toISOString() ?? null,
-  createdAt: row.createdAt.toISOString(),
-  updatedAt: row.updatedAt.toISOString(),
-});
-
-/** For an order that the viewer is already known to be allowed to see. */
-export const loadOrder = async (db: Db, orderId: string, viewerId: string | null) =>
-  toOrder(
-    await orderViews(db).where('orders.id', '=', orderId).executeTakeFirstOrThrow(),
-    viewerId,
-  );
+/** For an order that exists and that the viewer is already known to be allowed to see. */
+export const loadOrder = async (db: Db, id: string, viewerId: string | null) =>
+  (await orderById(db, {id, viewerId}))[0]!.order;

@@ -1,9 +1,8 @@
-import {sql} from 'kysely';
 import {needsApproval} from '@supply/contract/approval';
 import type {Quote, QuoteRequest, UnavailableLine} from '@supply/contract/checkout';
 import {subtotalOf, taxOn} from '@supply/contract/money';
 import type {OrderLine} from '@supply/contract/orders';
-import {type ProductRow, productRows, toProduct} from '../catalog/products';
+import {type ProductRow, productsBySku, toProduct} from '../catalog/products';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
 import {WAREHOUSE} from '../stock/stock';
@@ -37,9 +36,11 @@ function shortfallOf(row: ProductRow | undefined, sku: string, qty: number): Una
 
 export async function priceRequest(ctx: Context, caller: Caller, request: QuoteRequest) {
   const destination = await findDestination(ctx, caller, request);
-  const rows = await productRows(ctx.db, caller.companyId, destination.storeId ?? WAREHOUSE)
-    .where('products.sku', '=', sql<string>`any(${request.lines.map(line => line.sku)})`)
-    .execute();
+  const rows = await productsBySku(ctx.db, {
+    companyId: caller.companyId,
+    locationId: destination.storeId ?? WAREHOUSE,
+    skus: request.lines.map(line => line.sku),
+  });
   const bySku = new Map(rows.map(row => [row.sku, row]));
   const lines = request.lines.flatMap(({sku, qty}) => {
     const row = bySku.get(sku);
@@ -49,20 +50,13 @@ export async function priceRequest(ctx: Context, caller: Caller, request: QuoteR
   const taxCents = caller.company.taxExempt ? 0 : taxOn(subtotalCents, destination.taxRatePpm);
   const totalCents = subtotalCents + taxCents;
   const waits = needsApproval(caller, totalCents);
-  const approver = waits
-    ? await ctx.db
-        .selectFrom('users')
-        .select('name')
-        .where('id', '=', caller.approverId)
-        .executeTakeFirst()
-    : undefined;
   const quote: Quote = {
     lines,
     subtotalCents,
     taxCents,
     totalCents,
     needsApproval: waits,
-    approverName: approver?.name ?? null,
+    approverName: waits ? caller.approverName : null,
     unavailable: request.lines.flatMap(({sku, qty}) => shortfallOf(bySku.get(sku), sku, qty)),
     readyBy: destination.readyBy?.toISOString(),
   };

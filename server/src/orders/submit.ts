@@ -101,6 +101,7 @@ async function placeOrder(
       storeId: destination.storeId,
       shipToId: destination.shipToId,
       place: JSON.stringify(destination.place),
+      lines: JSON.stringify(quote.lines),
       poNumber: request.poNumber || null,
       costCenter: request.costCenter || null,
       payment: request.payment,

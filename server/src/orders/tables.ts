@@ -16,6 +16,7 @@ interface OrdersTable {
   storeId: string | null;
   shipToId: string | null;
   place: Json<Place>;
+  lines: Json<OrderLine[]>;
   poNumber: string | null;
   costCenter: string | null;
   payment: Payment;

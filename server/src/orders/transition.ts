@@ -100,12 +100,7 @@ export async function transition(
   checkAllowed(before, action, cause.by);
   const {to, stock} = TRANSITIONS[action];
   if (stock) {
-    const lines = await tx.db
-      .selectFrom('orderLines')
-      .select(['sku', 'qty'])
-      .where('orderId', '=', orderId)
-      .execute();
-    await moveStock(tx.db, stock, before.storeId ?? WAREHOUSE, lines);
+    await moveStock(tx.db, stock, before.storeId ?? WAREHOUSE, before.lines);
   }
   const reached = await tx.db
     .updateTable('orders')

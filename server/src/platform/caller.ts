@@ -6,6 +6,7 @@ export interface Caller extends Pick<
   'id' | 'name' | 'email' | 'companyId' | 'role' | 'spendLimitCents' | 'approverId'
 > {
   sessionId: string;
+  approverName: string | null;
   company: Pick<Company, 'requiresPO' | 'costCenters' | 'cardOnFile' | 'taxExempt' | 'timeZone'>;
 }
 

@@ -18,6 +18,11 @@ type Call<R extends Route> = ParsedInput<R> & {
   reply: FastifyReply;
 };
 
+/** A reply that the database has already written as JSON. It is sent unchecked. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
 export interface Endpoint {
   route: Route;
   handle: (call: never) => Promise<unknown>;
@@ -26,7 +31,7 @@ export interface Endpoint {
 /** Pairs a route of the contract with its handler, which gets checked input and a checked caller. */
 export const endpoint = <R extends Route>(
   route: R,
-  handle: (call: Call<R>) => Promise<RouteReply<R>>,
+  handle: (call: Call<R>) => Promise<RouteReply<R> | JsonText>,
 ): Endpoint => ({route, handle});
 
 export const DONE = {ok: true} as const;

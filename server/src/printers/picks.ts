@@ -1,4 +1,4 @@
-import type {Db} from '../platform/database/db';
+import {compiled} from '../platform/database/compiled';
 import type {Editing} from '../sync/stamp';
 import {visiblePrinters} from './saved-printers';
 
@@ -29,12 +29,11 @@ export async function pickForPrinter(
 }
 
 /** Ties a new order's lines to the printers that they were picked for. Call after its lines exist. */
-export async function creditPrinters(db: Db, order: {id: string; userId: string}) {
-  await db
+export const creditPrinters = compiled((db, order: {id: string; userId: string}) =>
+  db
     .updateTable('printerPicks')
     .set({orderId: order.id})
     .where('userId', '=', order.userId)
     .where('orderId', 'is', null)
-    .where('sku', 'in', db.selectFrom('orderLines').select('sku').where('orderId', '=', order.id))
-    .execute();
-}
+    .where('sku', 'in', db.selectFrom('orderLines').select('sku').where('orderId', '=', order.id)),
+);

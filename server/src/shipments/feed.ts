@@ -4,7 +4,7 @@ import {moment, text} from '@supply/contract/fields';
 import type {FeedOrder, listOrderFeed} from '@supply/contract/fulfilment';
 import type {ParsedInput} from '@supply/contract/route';
 import {SECOND, shifted} from '@supply/contract/time';
-import {orderViews, toOrder} from '../orders/order-view';
+import {orderFor} from '../orders/order-view';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 import {readCursor, toPage} from '../platform/paging';
@@ -15,15 +15,25 @@ const CLOCK_SLACK_MS = 5 * SECOND;
 const position = z.object({updatedAt: moment, number: text(40), nextUpdatedSince: moment});
 
 const feedViews = (db: Db) =>
-  orderViews(db)
+  db
+    .selectFrom('orders')
     .innerJoin('companies', 'companies.id', 'orders.companyId')
     .leftJoin('shipmentCounts', 'shipmentCounts.orderId', 'orders.id')
-    .select(['companies.name as companyName', 'shipmentCount']);
+    .select([
+      'companies.name as companyName',
+      'shipmentCount',
+      'card',
+      'charge',
+      orderFor(null).as('order'),
+    ]);
 
-const toFeedOrder = (row: InferResult<ReturnType<typeof feedViews>>[number]): FeedOrder => ({
+const toFeedOrder = ({
+  order,
+  ...row
+}: InferResult<ReturnType<typeof feedViews>>[number]): FeedOrder => ({
   ...row,
-  ...toOrder(row, null),
-  accountNumber: row.companyId,
+  ...order,
+  accountNumber: order.companyId,
 });
 
 export const loadFeedOrder = async (db: Db, orderId: string) =>

@@ -39,7 +39,7 @@ export function ColumnChart({label, columns, selected, onSelect}: Props) {
     <View className="flex-row gap-2">
       <View aria-hidden className="items-end justify-between" style={{height: HEIGHT + 8}}>
         {GRID.map(share => (
-          <Text key={share} variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+          <Text key={share} variant="badge" tone="quiet" maxFontSizeMultiplier={1.3}>
             {axisLabel(top * share)}
           </Text>
         ))}
@@ -93,7 +93,7 @@ export function ColumnChart({label, columns, selected, onSelect}: Props) {
               <View
                 className={`items-center rounded-md py-0.5 ${columns.length > 6 ? 'w-full' : 'px-1'} ${key === selected ? 'bg-brand-fill' : ''}`}>
                 <Text
-                  variant="caption"
+                  variant="badge"
                   tone={key === selected ? 'on-fill' : 'quiet'}
                   maxFontSizeMultiplier={1.2}>
                   {tick}

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {IconButton} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {MyPrinters} from '../../components/printers/MyPrinters';
+import {ScanButton} from '../../components/product/ScanButton';
 import {Screen} from '../../components/Screen';
 import {SEARCH_BOX} from '../../components/SearchBar';
 import {Text} from '../../components/Text';
@@ -44,13 +44,7 @@ export function HomeScreen() {
             Search products
           </Text>
         </Touchable>
-        <IconButton
-          icon="barcode-outline"
-          tone="on-fill"
-          label="Scan a barcode"
-          onPress={() => navigation.navigate('Scanner')}
-          className="min-h-12 min-w-12 bg-brand-fill"
-        />
+        <ScanButton />
       </View>
       <OpenPickups />
       <ApprovalsCard />

@@ -6,7 +6,7 @@ interface Copy<Value> {
 }
 
 /** About 24 MB of overlays. */
-const MAX_ROWS = 2_000_000;
+const MAX_ROWS = 600_000;
 const MIN_SIZE = 100;
 
 /** Copies of parts of the database. Callers share one load, and the least recently used copy goes first. */

@@ -1,5 +1,6 @@
 import type {CatalogIndex} from './catalog-index';
 import {barcodeKey, codeKey} from './read-product';
+import type {Scores} from './scores';
 import {CODE} from './tags';
 import {hasDigit} from './words';
 
@@ -70,15 +71,15 @@ export function matchCode(index: CatalogIndex, query: string) {
 }
 
 /** Also lists the products of which the whole query is the start of a code. Returns how many are new. */
-export function addCodeStarts(index: CatalogIndex, query: string, scores: Float32Array) {
+export function addCodeStarts(index: CatalogIndex, query: string, scores: Scores) {
   const code = codeKey(query);
   let added = 0;
   for (const start of new Set([code, barcodeKey(code)])) {
     if (start.length >= MIN_START) {
       index.codes.each('startingWith', start, (doc, tag) => {
         const counts = tag === CODE.barcode || (start === code && tag >= CODE.partNumber);
-        if (counts && scores[doc] === 0 && !index.discontinued.has(doc)) {
-          scores[doc] = START_OF_CODE;
+        if (counts && scores.of[doc] === 0 && !index.discontinued.has(doc)) {
+          scores.add(doc, START_OF_CODE);
           added++;
         }
       });

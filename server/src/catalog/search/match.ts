@@ -4,7 +4,7 @@ import {addCodeStarts, matchCode} from './match-code';
 import {nextBest} from './next-best';
 import {readingsOf} from './readings';
 import {score, tally} from './score';
-import {scratch} from './scratch';
+import {Scores} from './scores';
 import {SYNONYM_WORDS} from './synonyms';
 import {fold, formsOf, hasDigit, wordSet, wordsIn} from './words';
 
@@ -16,12 +16,11 @@ const SHORT_LIST = 10;
 const SIMILAR_FACTOR = 0.001;
 const FILLERS = wordSet('and for of the with');
 
-const scoresFor = scratch(Float32Array);
-const similarScoresFor = scratch(Float32Array);
+const matchScores = new Scores();
+const similarScores = new Scores();
 
 export interface Matches {
-  /** For each product; 0 is no match. The next search overwrites them. */
-  scores: Float32Array;
+  scores: Scores;
   similar: number[];
   correctedQuery: string | null;
   isPartial: boolean;
@@ -39,9 +38,13 @@ function queryWords(query: string) {
 /** Scores the products that have every word. */
 function attempt(index: CatalogIndex, words: string[], corrected?: string[]) {
   const tallied = tally(index, words.length, readingsOf(index, words, corrected));
-  const everyWord = (1 << words.length) - 1;
-  const scores = scoresFor(index.skus.length);
-  return {words, tallied, ...score(index, tallied, matched => matched === everyWord, scores)};
+  const scores = score(
+    index,
+    tallied,
+    {wordsNeeded: words.length},
+    matchScores.reset(index.skus.length),
+  );
+  return {words, tallied, scores, count: scores.count};
 }
 
 type Attempt = ReturnType<typeof attempt>;
@@ -70,20 +73,19 @@ function respell(index: CatalogIndex, first: Attempt) {
   return tries > 0 ? attemptAt(0) : first;
 }
 
-/** Counts a product's words, but only if it has every number: TN-730 is never TN-760. */
-function wordCounter(words: string[]) {
-  const numbers = words.reduce((bits, word, at) => bits | (hasDigit(word) ? 1 << at : 0), 0);
-  return (matched: number) => ((matched & numbers) === numbers ? countBits(matched) : 0);
-}
+/** The words that are numbers, one bit each. A near match needs them all: TN-730 is never TN-760. */
+const numbersIn = (words: string[]) =>
+  words.reduce((bits, word, at) => bits | (hasDigit(word) ? 1 << at : 0), 0);
 
 /** Lists the products that have the most words, if that is half or more. */
 function addPartial(index: CatalogIndex, {words, tallied, scores}: Attempt) {
-  const countOf = wordCounter(words);
-  const most = tallied.matched.reduce(
-    (best, matched) => Math.max(best, countOf(matched)),
+  const required = numbersIn(words);
+  const wordsNeeded = tallied.matched.reduce(
+    (most, matched) =>
+      (matched & required) === required ? Math.max(most, countBits(matched)) : most,
     Math.ceil(words.length / 2),
   );
-  return score(index, tallied, matched => countOf(matched) === most, scores).count;
+  return score(index, tallied, {wordsNeeded, required}, scores).count;
 }
 
 /** Fills out a short list with the best products that lack one word. */
@@ -91,11 +93,10 @@ function addSimilar(index: CatalogIndex, {words, tallied, scores, count}: Attemp
   if (count >= SHORT_LIST || words.length < 2) {
     return [];
   }
-  const countOf = wordCounter(words);
-  const lacksOne = (matched: number) => countOf(matched) === words.length - 1;
-  const near = score(index, tallied, lacksOne, similarScoresFor(scores.length)).scores;
-  return nextBest(near, doc => near[doc]!, SHORT_LIST - count).map(({doc, rank}) => {
-    scores[doc] = rank * SIMILAR_FACTOR;
+  const lacksOne = {wordsNeeded: words.length - 1, required: numbersIn(words)};
+  const near = score(index, tallied, lacksOne, similarScores.reset(index.skus.length));
+  return nextBest(near, SHORT_LIST - count).map(({doc, rank}) => {
+    scores.add(doc, rank * SIMILAR_FACTOR);
     return doc;
   });
 }
@@ -107,7 +108,7 @@ export function match(index: CatalogIndex, query: string): Matches {
   const mayStartCode = typed.count === 0 || (/[\d-]/.test(query) && !query.includes('.'));
   const starts = mayStartCode ? addCodeStarts(index, query, typed.scores) : 0;
   if (starts + bonuses.size > 0 || discontinued) {
-    bonuses.forEach((bonus, doc) => (typed.scores[doc]! += bonus));
+    bonuses.forEach((bonus, doc) => typed.scores.add(doc, bonus));
     return {...PLAIN, scores: typed.scores, discontinued};
   }
 
@@ -125,7 +126,11 @@ export function match(index: CatalogIndex, query: string): Matches {
 
 /** An empty query matches all that is on sale, equally. */
 export function matchEverything(index: CatalogIndex): Matches {
-  const scores = scoresFor(index.skus.length).fill(1);
-  index.discontinued.forEach((_retired, doc) => (scores[doc] = 0));
+  const scores = matchScores.reset(index.skus.length);
+  for (let doc = 0; doc < index.skus.length; doc++) {
+    if (!index.discontinued.has(doc)) {
+      scores.add(doc, 1);
+    }
+  }
   return {...PLAIN, scores};
 }

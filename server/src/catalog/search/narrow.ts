@@ -1,29 +1,15 @@
 import {CATEGORY_SEPARATOR} from '@supply/contract/products';
 import type {Facet, Facets, SearchFilters} from '@supply/contract/search';
 import {categoryPictureUrl} from '../../media/category-picture';
-import {scratch} from './scratch';
-import type {Overlay, Snapshot} from './snapshot';
+import type {Scores} from './scores';
+import type {Snapshot} from './snapshot';
 
 const PRICE_STEPS = [0, 1000, 2500, 5000, 10_000, 25_000];
 const MAX_BRANDS = 300;
 const FAILS = {category: 1, brand: 2, price: 4, stock: 8};
 
-const pricesFor = scratch(Int32Array);
-const soldOutFor = scratch(Uint8Array);
-const inStoreFor = scratch(Uint8Array);
-
-function spread<Values extends Int32Array | Uint8Array>(onto: Values, {docs, values}: Overlay) {
-  for (let at = 0; at < docs.length; at++) {
-    onto[docs[at]!] = values[at]!;
-  }
-  return onto;
-}
-
-export function accountPrices({index: {listPrices}, prices}: Snapshot) {
-  const all = pricesFor(listPrices.length);
-  all.set(listPrices);
-  return spread(all, prices);
-}
+export const accountPriceOf = ({index, prices}: Snapshot, doc: number) =>
+  prices.get(doc) ?? index.listPrices[doc]!;
 
 const isWithin = (path: string, ancestor: string) =>
   ancestor === '' || path === ancestor || path.startsWith(ancestor + CATEGORY_SEPARATOR);
@@ -51,12 +37,7 @@ function categoryTree(leaves: Facet[], chosen: string) {
 }
 
 /** Zeroes the scores of what the filters leave out, and counts the facets in the same pass. */
-export function narrow(
-  snapshot: Snapshot,
-  scores: Float32Array,
-  prices: Int32Array,
-  filters: SearchFilters,
-) {
+export function narrow(snapshot: Snapshot, {docs, of: scores}: Scores, filters: SearchFilters) {
   const {categories, brands} = snapshot.index;
   const {minPriceCents = 0, maxPriceCents = Infinity, inStock} = filters;
   const category = (filters.category ?? '').replace(/\s*>\s*/g, CATEGORY_SEPARATOR);
@@ -67,29 +48,27 @@ export function narrow(
   const brandFails = brands.names.map(name =>
     chosenBrands.size === 0 || chosenBrands.has(name.toLowerCase()) ? 0 : FAILS.brand,
   );
-  const soldOut = spread(soldOutFor(scores.length), snapshot.soldOut);
-  const inStore = snapshot.inStore && spread(inStoreFor(scores.length), snapshot.inStore);
+  const {soldOut, inStore} = snapshot;
   const byCategory = new Int32Array(categories.names.length);
   const byBrand = new Int32Array(brands.names.length);
   const byPrice = new Int32Array(PRICE_STEPS.length);
   let [total, shippable] = [0, 0];
 
-  for (let doc = 0; doc < scores.length; doc++) {
-    if (scores[doc] === 0) {
-      continue;
-    }
-    if (inStore?.[doc] === 0) {
+  for (let at = 0; at < docs.length; at++) {
+    const doc = docs[at]!;
+    if (inStore && !inStore.has(doc)) {
       scores[doc] = 0;
       continue;
     }
     const categoryId = categories.ofDoc[doc]!;
     const brandId = brands.ofDoc[doc]!;
-    const price = prices[doc]!;
+    const price = accountPriceOf(snapshot, doc);
+    const isSoldOut = soldOut.has(doc);
     const fails =
       categoryFails[categoryId]! |
       brandFails[brandId]! |
       (price < minPriceCents || price > maxPriceCents ? FAILS.price : 0) |
-      (inStock && soldOut[doc] ? FAILS.stock : 0);
+      (inStock && isSoldOut ? FAILS.stock : 0);
     let step = PRICE_STEPS.length - 1;
     while (price < PRICE_STEPS[step]!) {
       step--;
@@ -97,7 +76,7 @@ export function narrow(
     byCategory[categoryId]! += fails & ~FAILS.category ? 0 : 1;
     byBrand[brandId]! += fails & ~FAILS.brand ? 0 : 1;
     byPrice[step]! += fails & ~FAILS.price ? 0 : 1;
-    shippable += fails || soldOut[doc] ? 0 : 1;
+    shippable += fails || isSoldOut ? 0 : 1;
     if (fails) {
       scores[doc] = 0;
     } else {

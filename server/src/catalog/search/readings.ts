@@ -1,7 +1,7 @@
 import {countBits} from './bits';
 import type {CatalogIndex} from './catalog-index';
 import {synonymsOf} from './synonyms';
-import {CODE, IN, placeBitOf, weightOf} from './tags';
+import {CODE, fieldsOf, IN, placeBitOf, weightsAt} from './tags';
 import type {TermRange} from './term-table';
 import {formsOf, hasDigit, hasLetter, piecesOf} from './words';
 
@@ -24,14 +24,20 @@ const FINISHED_SHARE = 0.2;
 
 const wordSource =
   ({words}: CatalogIndex, range: TermRange, worth: number): Source =>
-  visit =>
-    words.each(range, (doc, tag) => visit(doc, weightOf(tag, worth), placeBitOf(tag)));
+  visit => {
+    const weights = weightsAt(worth);
+    const {docs, tags} = words.entries(range);
+    for (let at = 0; at < docs.length; at++) {
+      const tag = tags[at]!;
+      visit(docs[at]!, weights[fieldsOf(tag)]!, placeBitOf(tag));
+    }
+  };
 
 const codeSource =
   ({codes}: CatalogIndex, how: 'exactly' | 'startingWith', code: string, worth: number): Source =>
   visit =>
     codes.each(how, code, (doc, tag) =>
-      visit(doc, weightOf(tag === CODE.mentioned ? IN.aside : IN.name | IN.head, worth), 0),
+      visit(doc, weightsAt(worth)[tag === CODE.mentioned ? IN.aside : IN.name | IN.head]!, 0),
     );
 
 const anyForm =

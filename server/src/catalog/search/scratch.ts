@@ -1,16 +1,14 @@
 /**
- * An array that one search after another reuses, zeroed, in place of allocating megabytes for each.
- * Its holder must be done with it before the next `await`.
+ * An array that one search after another reuses, in place of allocating megabytes for each. Its holder
+ * must be done with it before the next `await`.
  */
-export function scratch<Values extends Int32Array | Float32Array | Uint8Array>(
-  Kind: new (length: number) => Values,
-) {
-  let values = new Kind(0);
+export function scratch({zeroed}: {zeroed: boolean}) {
+  let values = new Int32Array(0);
   return (length: number) => {
-    if (values.length === length) {
+    if (values.length !== length) {
+      values = new Int32Array(length);
+    } else if (zeroed) {
       values.fill(0);
-    } else {
-      values = new Kind(length);
     }
     return values;
   };

@@ -1,14 +1,13 @@
 import {sql} from 'kysely';
+import {batched} from '../../platform/database/batched';
+import {compiled} from '../../platform/database/compiled';
 import type {Db} from '../../platform/database/db';
 import {WAREHOUSE} from '../../stock/stock';
 import {buildCatalogIndex, type CatalogIndex} from './catalog-index';
 import {Copies} from './copies';
 
 /** A number for some of the products, such as one company's prices. */
-export interface Overlay {
-  docs: Int32Array;
-  values: Float64Array;
-}
+type Overlay = Map<number, number> & {highest: number};
 
 const catalogs = new WeakMap<Db, Copies<{index: CatalogIndex; overlays: Copies<Overlay>}>>();
 
@@ -17,16 +16,21 @@ function catalogAt(db: Db, version: number) {
   catalogs.set(db, copies);
   return copies.atLeast('catalog', version, async () => ({
     index: await buildCatalogIndex(db),
-    overlays: new Copies<Overlay>(({docs}) => docs.length),
+    overlays: new Copies<Overlay>(({size}) => size),
   }));
 }
 
+const versionRows = batched(
+  compiled((db, {keys}: {keys: string[]}) =>
+    db
+      .selectFrom('searchVersions')
+      .select(['part', 'version'])
+      .where(sql<boolean>`part = any(${keys})`),
+  ),
+);
+
 async function versionsOf(db: Db, parts: string[]) {
-  const rows = await db
-    .selectFrom('searchVersions')
-    .select(['part', 'version'])
-    .where('part', '=', sql<string>`any(${parts})`)
-    .execute();
+  const rows = await versionRows(db, ...parts);
   return (part: string) => rows.find(row => row.part === part)?.version ?? 0;
 }
 
@@ -35,11 +39,15 @@ interface OverlayQuery {
 }
 
 async function loadOverlay({docOf}: CatalogIndex, query: OverlayQuery): Promise<Overlay> {
-  const rows = (await query.execute()).filter(({sku}) => docOf.has(sku));
-  return {
-    docs: Int32Array.from(rows, ({sku}) => docOf.get(sku)!),
-    values: Float64Array.from(rows, ({value}) => value),
-  };
+  const overlay = Object.assign(new Map<number, number>(), {highest: 0});
+  for (const {sku, value} of await query.execute()) {
+    const doc = docOf.get(sku);
+    if (doc !== undefined) {
+      overlay.set(doc, value);
+      overlay.highest = Math.max(overlay.highest, value);
+    }
+  }
+  return overlay;
 }
 
 const stockAt = (db: Db, locationId: string, isAvailable: boolean) =>

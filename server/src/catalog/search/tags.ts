@@ -49,10 +49,20 @@ function weigh(fields: number) {
 /** Weights are whole numbers of this fraction, because V8 allocates for each float passed to a callback. */
 export const WEIGHT_UNIT = 1000;
 
-const WEIGHTS = Float32Array.from({length: FIELDS + 1}, (_unused, fields) => weigh(fields));
+const weightsByWorth = new Map<number, Int32Array>();
 
-export const weightOf = (tag: number, worth: number) =>
-  Math.round(WEIGHTS[tag & FIELDS]! * worth * WEIGHT_UNIT);
+/** What each set of fields weighs in a match of a given worth. Look a tag up with `fieldsOf`. */
+export function weightsAt(worth: number) {
+  const weights =
+    weightsByWorth.get(worth) ??
+    Int32Array.from({length: FIELDS + 1}, (_unused, fields) =>
+      Math.round(weigh(fields) * worth * WEIGHT_UNIT),
+    );
+  weightsByWorth.set(worth, weights);
+  return weights;
+}
+
+export const fieldsOf = (tag: number) => tag & FIELDS;
 
 /** A code's tag. The higher one wins, within a product and between products. */
 export const CODE = {mentioned: 1, inName: 2, partNumber: 3, barcode: 4, sku: 5};

@@ -61,10 +61,14 @@ export class TermTable {
     return this.starts[to]! - this.starts[from]!;
   }
 
-  each({from, to}: TermRange, visit: (doc: number, tag: number) => void) {
-    for (let at = this.starts[from]!, end = this.starts[to]!; at < end; at++) {
-      visit(this.docs[at]!, this.tags[at]!);
-    }
+  entries({from, to}: TermRange) {
+    const [start, end] = [this.starts[from], this.starts[to]];
+    return {docs: this.docs.subarray(start, end), tags: this.tags.subarray(start, end)};
+  }
+
+  each(range: TermRange, visit: (doc: number, tag: number) => void) {
+    const {docs, tags} = this.entries(range);
+    docs.forEach((doc, at) => visit(doc, tags[at]!));
   }
 }
 

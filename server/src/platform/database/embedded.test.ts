@@ -15,6 +15,7 @@ test('a commit is synced to disk', async () => {
   const fsync = vi.spyOn(fs, 'fsyncSync');
   await engine.exec('insert into notes values (1)');
   expect(fsync).toHaveBeenCalled();
+  fsync.mockRestore();
   await pool.end();
 });
 

@@ -17,6 +17,7 @@ create table cart_lines (
   written_by uuid,
   primary key (user_id, sku)
 );
+create index on cart_lines (user_id) where qty > 0;
 
 create table applied_edits (
   user_id uuid not null,
@@ -38,6 +39,8 @@ create table orders (
   store_id text references stores,
   ship_to_id uuid references addresses,
   place jsonb not null,
+  -- The lines never change, so they are kept ready to send. order_lines is for searching and summing.
+  lines json not null,
   po_number text,
   cost_center text,
   payment text not null,
