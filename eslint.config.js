@@ -39,11 +39,6 @@ export default typescript.config(
           basePath: import.meta.dirname,
           zones: [
             {target: 'app', from: 'server'},
-            {
-              target: 'app',
-              from: 'contract/src/pickup-promise.ts',
-              message: 'Hermes lacks what it needs.',
-            },
             {target: 'server', from: 'app'},
             {target: 'contract', from: ['app', 'server']},
             {target: 'app/src/components', from: 'app/src/screens'},

@@ -153,10 +153,7 @@ test('screens that were never visited open after a cold start offline, until sig
   const phone = await phoneOf(company.emails.admin);
   await expect.poll(() => savedOn(phone)).toContain('signedInAt');
   // A phone holds the app itself, so only the API goes away.
-  await phone.context.route(
-    url => !url.pathname.startsWith('/app/'),
-    route => route.abort(),
-  );
+  await phone.loseServer();
   await phone.open('account');
   await phone.see('Saved on this device');
   await phone.see('Your orders need no approval');

@@ -7,6 +7,7 @@ import {overflowingText} from './overflow';
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const SHOTS = join(import.meta.dirname, 'shots');
+const isApi = url => !url.pathname.startsWith('/app/');
 
 export function launchBrowser(args = []) {
   const onPath = process.env.PATH.split(delimiter).flatMap(folder =>
@@ -62,6 +63,9 @@ export async function openPhone(browser, program, contextOptions = {}) {
     tab: name => byRole('tab', name).click(),
     see: content => text(content).waitFor(),
     open: (path = '') => page.goto(`${program.url}/app/${path}`),
+    /** As on a phone without a network, the app itself still loads. */
+    loseServer: () => context.route(isApi, request => request.abort()),
+    regainServer: () => context.unroute(isApi),
 
     async signIn(email) {
       await field('Work e-mail').fill(email);

@@ -41,10 +41,7 @@ test('a colleague is named to collect, and the pass opens offline', async () => 
   await counter.tap(`Ready ${order.number}`);
 
   await buyer.tap('Show pickup pass');
-  await buyer.context.route(
-    url => !url.pathname.startsWith('/app/'),
-    route => route.abort(),
-  );
+  await buyer.loseServer();
   await buyer.page.reload();
   await buyer.see('You are offline');
   await buyer.see('612-555-0101');

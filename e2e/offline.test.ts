@@ -7,11 +7,6 @@ import {phonesForFile} from './phones-for-file';
 
 const server = await serverForFile();
 const phoneOf = await phonesForFile(server);
-const isApi = url => !url.pathname.startsWith('/app/');
-
-/** The app's own files still load, as they do on a phone. */
-const cutOff = phone => phone.context.route(isApi, request => request.abort());
-const reconnect = phone => phone.context.unroute(isApi);
 
 const qtyField = (page, name) => page.getByLabel(`Quantity of ${name}`).filter({visible: true});
 
@@ -53,7 +48,7 @@ test('after a cold start offline all is readable, and edits outlive a restart an
     .poll(() => phone.page.evaluate(() => globalThis.localStorage.getItem('supply:copies')))
     .toMatch(new RegExp(`(?=.*${order.number})(?=.*Lobby printer)`));
 
-  await cutOff(phone);
+  await phone.loseServer();
   await phone.open();
   await phone.see('You are offline');
   await phone.see('Lobby printer');
@@ -83,7 +78,7 @@ test('after a cold start offline all is readable, and edits outlive a restart an
   expect(await phone.button('Checkout needs a connection').isDisabled()).toBe(true);
   expect(await cartOf(buyer)).toEqual({'PAPER-1': 1});
 
-  await reconnect(phone);
+  await phone.regainServer();
   await phone.text('You are offline').waitFor({state: 'hidden'});
   await expect.poll(() => cartOf(buyer)).toEqual({'PAPER-1': 1, 'COFFEE-1': 3});
   expect((await buyer.get('/lists')).items).toMatchObject([
@@ -106,14 +101,14 @@ test("two tabs keep each other's offline edits, and sign out together", async ()
   await other.goto(`${server.url}/app/cart`);
   await qtyField(other, 'Gel Pens').waitFor();
 
-  await cutOff(phone);
+  await phone.loseServer();
   await Promise.all([
     qtyField(phone.page, 'Copy Paper').fill('4'),
     qtyField(other, 'Gel Pens').fill('7'),
   ]);
   await expect.poll(() => qtyField(other, 'Copy Paper').inputValue()).toBe('4');
   await expect.poll(() => qtyField(phone.page, 'Gel Pens').inputValue()).toBe('7');
-  await reconnect(phone);
+  await phone.regainServer();
   await expect.poll(() => cartOf(buyer)).toEqual({'PAPER-1': 4, 'PEN-1': 7});
 
   await phone.tab('Account');

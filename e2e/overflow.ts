@@ -1,4 +1,4 @@
-/** Runs in the page. Lists text that reaches past the screen's sides or past the control that holds it. */
+/** Runs in the page. Lists text that reaches past the screen or its control, or is squeezed into a sliver. */
 export function overflowingText() {
   const found = [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -12,7 +12,11 @@ export function overflowingText() {
       const {overflowX, overflowY} = getComputedStyle(outer);
       scrollsSideways ||= overflowX === 'auto' && overflowY === 'hidden';
     }
-    const {left, right} = element.getBoundingClientRect();
+    const {left, right, width, height} = element.getBoundingClientRect();
+    const size = parseFloat(getComputedStyle(element).fontSize);
+    if (width < 4 * size && height > 3.5 * size) {
+      found.push(`"${textContent.slice(0, 40)}" is squeezed`);
+    }
     const control = element.closest('button, [role=radio], [role=checkbox], [role=tab]');
     const isOffScreen = !scrollsSideways && (left < -1 || right > innerWidth + 1);
     if (isOffScreen || right > control?.getBoundingClientRect().right + 1) {

@@ -5,9 +5,11 @@ export const cartOf = async user => quantities((await user.get('/cart')).lines);
 
 export const listsOf = async user => (await user.get('/lists')).items;
 
-/** Changes a user's cart or lists as another of their devices would, just now. */
-export const makeChanges = (user, changes) =>
-  user.post('/sync', {
-    sentAt: 0,
-    edits: changes.map(change => ({id: crypto.randomUUID(), at: 0, change})),
-  });
+/** The body of a sync for changes made just now. */
+export const syncOf = changes => ({
+  sentAt: 0,
+  edits: changes.map(change => ({id: crypto.randomUUID(), at: 0, change})),
+});
+
+/** Changes a user's cart or lists as another of their devices would. */
+export const makeChanges = (user, changes) => user.post('/sync', syncOf(changes));

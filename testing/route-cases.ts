@@ -1,6 +1,7 @@
 // For every route: who gets which status, and a valid call. The access test, the bad-input test and the
 // route benchmark all run from this table, and a route that is missing here fails them.
 import {linesOf, orderBody, uniqueName} from './client';
+import {syncOf} from './edits';
 
 const CALLERS = [
   'nobody',
@@ -70,7 +71,7 @@ export const ROUTE_CASES = {
   'GET /scan': [USERS, scene => ({query: {code: scene.sku}})],
   'GET /cart': [USERS],
   'GET /lists': [USERS],
-  'POST /sync': [USERS, ({syncOf, sku}) => ({body: syncOf({kind: 'cart.line', sku, qty: 2})})],
+  'POST /sync': [USERS, ({sku}) => ({body: syncOf([{kind: 'cart.line', sku, qty: 2}])})],
 
   'POST /checkout/quote': [
     USERS,

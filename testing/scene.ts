@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {clientOf, placeOrder, uniqueName} from './client';
+import {makeChanges} from './edits';
 
 /** What the sample calls name, as the fixtures have it. Two of `sku` stay within a $100 limit. */
 export const FIXTURE_CATALOG = {
@@ -27,18 +28,13 @@ export async function setScene(program, catalog = FIXTURE_CATALOG, company?) {
   const [printer] = (await buyer.get(`/printers?q=${catalog.printer}`)).items;
   const savePrinter = () =>
     buyer.post('/saved-printers', {printerId: printer.id, nickname: secret});
-  const syncOf = change => ({
-    sentAt: Date.now(),
-    edits: [{id: randomUUID(), at: Date.now(), change}],
-  });
 
   const scarceSku = await program.newProduct();
   await order(catalog.overLimit);
   await savePrinter();
-  await buyer.post(
-    '/sync',
-    syncOf({kind: 'list.create', listId: randomUUID(), scope: 'personal', name: secret}),
-  );
+  await makeChanges(buyer, [
+    {kind: 'list.create', listId: randomUUID(), scope: 'personal', name: secret},
+  ]);
 
   return {
     ...catalog,
@@ -62,7 +58,6 @@ export async function setScene(program, catalog = FIXTURE_CATALOG, company?) {
     pickup,
     newKey,
     savePrinter,
-    syncOf,
     scarceSku,
     async scarcePickup() {
       await program.load('store-stock', [{store_id: catalog.storeId, sku: scarceSku, qty: 100}]);

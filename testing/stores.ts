@@ -1,4 +1,5 @@
 import {uniqueName} from './client';
+import {makeChanges} from './edits';
 
 const DAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
@@ -30,7 +31,5 @@ export function fillCart(user, quantities, {fulfillment = 'ship', storeId = null
     ...Object.entries(quantities).map(([sku, qty]) => ({kind: 'cart.line', sku, qty})),
     {kind: 'cart.fulfillment', fulfillment, storeId},
   ];
-  const at = Date.now();
-  const edits = changes.map(change => ({id: crypto.randomUUID(), at, change}));
-  return user.post('/sync', {sentAt: at, edits});
+  return makeChanges(user, changes);
 }

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {DAY, HOUR, shifted} from './time';
+import {DAY, HOUR, MINUTE, shifted} from './time';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -24,7 +24,7 @@ const clocks = new Map<string, Intl.DateTimeFormat>();
  * What the clocks in a zone show, to the minute, in the UTC fields of a date. It asks Intl for plain
  * numbers only, because the phone's engine lacks the offset names that time zone libraries read.
  */
-export function wallClock(moment: Date | string, timeZone: string) {
+function readClock(moment: Date, timeZone: string) {
   const clock =
     clocks.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
@@ -37,10 +37,25 @@ export function wallClock(moment: Date | string, timeZone: string) {
       hour12: false,
     });
   clocks.set(timeZone, clock);
-  const numbers = clock.format(new Date(moment)).match(/\d+/g) ?? [];
+  const numbers = clock.format(moment).match(/\d+/g) ?? [];
   const [month = 1, day, year = 0, hour = 0, minute] = numbers.map(Number);
   // Without AM and PM, en-US calls the hour after midnight 24.
-  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+const MAX_READINGS = 2000;
+const readings = new Map<string, number>();
+
+/** Remembers its readings, because Intl is slow and a chain's stores ask about the same few moments. */
+export function wallClock(moment: Date | string, timeZone: string) {
+  const date = new Date(moment);
+  const key = `${timeZone} ${Math.floor(date.getTime() / MINUTE)}`;
+  const reading = readings.get(key) ?? readClock(date, timeZone);
+  if (readings.size >= MAX_READINGS) {
+    readings.clear();
+  }
+  readings.set(key, reading);
+  return new Date(reading);
 }
 
 /** The reverse of `wallClock`. The second step corrects a guess made across a change of the clocks. */
@@ -98,22 +113,27 @@ export function hoursToday(store: StoreSchedule, now: Date | string) {
   return span ? `Open ${formatSpan(span)} today` : 'Closed today';
 }
 
-/** In the store's time: "today 3:10 PM", "tomorrow 11:00 AM", "Fri 11:00 AM", "Mar 14, 12:00 PM". */
-export function formatReadyBy(readyBy: Date | string, timeZone: string, now: Date | string) {
-  const wall = wallClock(readyBy, timeZone);
+function dayAndTime(moment: Date | string, timeZone: string, now: Date | string) {
+  const wall = wallClock(moment, timeZone);
   const daysAhead = dayNumberOf(wall) - dayNumberOf(wallClock(now, timeZone));
   const day =
     daysAhead >= 0 && daysAhead < 7
       ? (['today', 'tomorrow'][daysAhead] ?? WEEKDAYS[weekdayOf(wall)])
-      : `${MONTHS[wall.getUTCMonth()]} ${wall.getUTCDate()},`;
-  return `${day} ${formatTime(minutesOf(wall))}`;
+      : `${MONTHS[wall.getUTCMonth()]} ${wall.getUTCDate()}`;
+  return {day, time: formatTime(minutesOf(wall)), isNear: daysAhead === 0 || daysAhead === 1};
+}
+
+/** In the store's time: "3:10 PM today", "11:00 AM tomorrow", "11:00 AM on Fri", "12:00 PM on Mar 14". */
+export function formatReadyBy(readyBy: Date | string, timeZone: string, now: Date | string) {
+  const {day, time, isNear} = dayAndTime(readyBy, timeZone, now);
+  return `${time} ${isNear ? '' : 'on '}${day}`;
 }
 
 export const isWithinTheHour = (readyBy: Date | string, now: Date | string) =>
   new Date(readyBy).getTime() - new Date(now).getTime() <= HOUR;
 
 /** "Ready in 1 hour", or "Ready tomorrow 11:00 AM" where the hour cannot start now. */
-export const promiseInWords = (readyBy: Date | string, timeZone: string, now: Date | string) =>
-  isWithinTheHour(readyBy, now)
-    ? 'Ready in 1 hour'
-    : `Ready ${formatReadyBy(readyBy, timeZone, now)}`;
+export function promiseInWords(readyBy: Date | string, timeZone: string, now: Date | string) {
+  const {day, time} = dayAndTime(readyBy, timeZone, now);
+  return isWithinTheHour(readyBy, now) ? 'Ready in 1 hour' : `Ready ${day} ${time}`;
+}

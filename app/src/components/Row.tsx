@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useRoom} from '../hooks/use-room';
 import type {Tone} from '../theme/tokens';
 import {Icon, type IconName, IconTile} from './Icon';
 import {Text} from './Text';
@@ -21,7 +22,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const LAYOUT = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+const LAYOUT = 'min-h-14 flex-row flex-wrap items-center gap-3 px-4 py-3';
 
 export function Row({
   title,
@@ -35,10 +36,11 @@ export function Row({
   selected,
   children,
 }: Props) {
+  const {isCramped} = useRoom();
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <View className="flex-1 gap-0.5">
+      {leading ?? (icon && !isCramped && <IconTile name={icon} tone={tone} />)}
+      <View className={`flex-1 gap-0.5 ${isCramped && trailing ? 'min-w-full' : ''}`}>
         <Text variant="title">{title}</Text>
         {!!detail && (
           <Text variant="small" tone="quiet">

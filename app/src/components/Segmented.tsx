@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useRoom} from '../hooks/use-room';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -12,11 +13,12 @@ interface Props<Value> {
 
 /** One choice among two or three. */
 export function Segmented<Value extends string>({label, value, options, onChange}: Props<Value>) {
+  const {isCramped} = useRoom();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row gap-1 rounded-2xl border border-line bg-card p-1">
+      className={`gap-1 rounded-2xl border border-line bg-card p-1 ${isCramped ? '' : 'flex-row'}`}>
       {options.map(option => {
         const isOn = option.value === value;
         const tone = isOn ? 'on-fill' : 'quiet';
@@ -26,7 +28,7 @@ export function Segmented<Value extends string>({label, value, options, onChange
             role="radio"
             aria-checked={isOn}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-xl px-2 ${isOn ? 'bg-brand-fill' : ''}`}>
+            className={`min-h-11 ${isCramped ? '' : 'flex-1'} flex-row items-center justify-center gap-1.5 rounded-xl px-2 ${isOn ? 'bg-brand-fill' : ''}`}>
             {option.icon && <Icon name={option.icon} tone={tone} size={18} />}
             <Text variant="strong" tone={tone} className="shrink text-center">
               {option.label}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useRoom} from '../hooks/use-room';
 import type {Tone} from '../theme/tokens';
 import {CARD} from './Card';
 import {Icon} from './Icon';
@@ -21,7 +22,7 @@ interface Props {
 
 /** One figure. Put two in `StatCards`. */
 export function StatCard({label, value, tone, note, onPress}: Props) {
-  const {fontScale, width} = useWindowDimensions();
+  const {fontScale, width} = useRoom();
   // A figure that would not fit beside its partner takes a line of its own.
   const needed = Math.max(value.length, MIN_DIGITS) * DIGIT_WIDTH * fontScale + PADDING;
   const frame = {

@@ -3,6 +3,7 @@ import {AccessibilityInfo, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SECOND} from '@supply/contract/time';
+import {useRoom} from '../hooks/use-room';
 import type {Tone} from '../theme/tokens';
 import {onToast, type Toast} from '../utils/toasts';
 import {TONE_ICONS} from './Banner';
@@ -21,6 +22,7 @@ const EDGES: Record<Tone, string> = {
 export function ToastHost() {
   const [toast, setToast] = useState<Toast>();
   const {top} = useSafeAreaInsets();
+  const {isCramped} = useRoom();
   const dismiss = () => setToast(undefined);
   useEffect(() => onToast(setToast), []);
   useEffect(() => {
@@ -45,9 +47,9 @@ export function ToastHost() {
       style={{top}}>
       <Animated.View entering={FadeInUp.duration(150)}>
         <View
-          className={`flex-row items-center gap-2 rounded-2xl border border-l-[5px] border-line bg-card pl-3 pr-1 shadow-lg shadow-scrim ${EDGES[tone]}`}>
+          className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded-2xl border border-l-[5px] border-line bg-card pl-3 pr-1 shadow-lg shadow-scrim ${EDGES[tone]}`}>
           <Icon name={TONE_ICONS[tone]} tone={tone} size={22} />
-          <Text variant="strong" className="flex-1 py-3">
+          <Text variant="strong" className={`flex-1 py-3 ${isCramped ? 'min-w-[80%]' : ''}`}>
             {message}
           </Text>
           {action && (

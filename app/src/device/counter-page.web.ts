@@ -1,4 +1,5 @@
 import type * as Phone from './counter-page';
+import {forgetOpeningLink} from './opening-link';
 
 const STORED_AS = 'supply.counter-key';
 const NOTES_HZ = [880, 1320];
@@ -14,7 +15,7 @@ export const readCounterKey: typeof Phone.readCounterKey = () => {
   const linked = new URLSearchParams(location.hash.slice(1)).get('key');
   if (linked) {
     saveCounterKey(linked);
-    history.replaceState(null, '', location.pathname);
+    forgetOpeningLink();
   }
   return localStorage.getItem(STORED_AS);
 };

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import {jwtDecode} from 'jwt-decode';
 import {refreshSession, signOut, type Tokens} from '@supply/contract/auth';
 import {SECOND} from '@supply/contract/time';
@@ -66,11 +67,25 @@ export async function beginSession(tokens: Tokens) {
   await keep(tokens);
   queryClient.clear();
   store.dispatch(signedIn(claimsOf(tokens).sub));
+  await persistor.flush();
 }
+
+/** Offline, it tries again on reconnect, unless someone has signed in by then and owns the cookie. */
+const revoke = (refreshToken: string | undefined) =>
+  send(signOut, {body: {refreshToken}}).catch(() => {
+    const stopWaiting = onlineManager.subscribe(isOnline => {
+      if (isOnline) {
+        stopWaiting();
+        if (refreshToken || store.getState().session.status === 'signed-out') {
+          void revoke(refreshToken);
+        }
+      }
+    });
+  });
 
 /** Leaves nothing on the phone, whether or not the server can be told. */
 export async function endSession() {
   const refreshToken = await storedRefreshToken();
   await forget(signedOut);
-  await send(signOut, {body: {refreshToken}}).catch(() => {});
+  await revoke(refreshToken);
 }

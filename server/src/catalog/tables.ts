@@ -28,7 +28,6 @@ declare module '../platform/database/db' {
     contractPrices: {companyId: string; sku: string; priceCents: number};
     /** What each company has bought. Triggers write this table and the next. */
     purchases: {companyId: string; sku: string; position: Generated<number>};
-    searchVersions: {part: string; version: number};
     taxRates: {region: string; ratePpm: number};
   }
 }

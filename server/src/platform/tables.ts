@@ -8,6 +8,7 @@ export interface Attachment {
 
 declare module './database/db' {
   interface Tables {
+    copyVersions: {part: string; version: number};
     secrets: {name: string; value: string};
     attemptCounts: {key: string; count: number; resetsAt: Date};
     outbox: {

@@ -2,7 +2,7 @@ import {normalizeCode, toGtin} from '@supply/contract/codes';
 import type {FoundCartridge, Printer} from '@supply/contract/printers';
 import {productRows, toProduct} from '../catalog/products';
 import type {Db} from '../platform/database/db';
-import {cachedIndex} from './cached-index';
+import {keptCopy} from '../platform/copies/versions';
 import {modelIndex} from './model-index';
 import {withoutFiller} from './model-words';
 import {isOriginalFor} from './supply-facts';
@@ -27,7 +27,7 @@ function codesInName(name: string) {
   );
 }
 
-const cartridgeIndex = cachedIndex(async db => {
+const cartridgeIndex = keptCopy('catalog', async db => {
   const printersBySku = new Map<string, Printer[]>();
   for (const printer of (await modelIndex(db)).printers) {
     for (const sku of printer.compatibleSkus) {

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Printer} from '@supply/contract/printers';
-import {cachedIndex} from './cached-index';
+import {keptCopy} from '../platform/copies/versions';
 import {indexModels} from './model-search';
 
 const natural = new Intl.Collator('en', {numeric: true}).compare;
@@ -14,7 +14,7 @@ function countBrands(printers: Printer[]) {
 }
 
 /** Every printer that has a supply, by brand and model. */
-export const modelIndex = cachedIndex(async db => {
+export const modelIndex = keptCopy('catalog', async db => {
   const printers = await db
     .selectFrom('printers')
     .innerJoin('printerSupplies', 'printerId', 'id')

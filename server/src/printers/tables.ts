@@ -11,7 +11,6 @@ declare module '../platform/database/db' {
       modelKey: string;
     };
     printerSupplies: {printerId: string; sku: string};
-    finderEdition: {id: string};
     savedPrinters: {
       id: Generated<string>;
       companyId: string;

@@ -2,8 +2,9 @@ import {sql} from 'kysely';
 import type {WantedLine} from '@supply/contract/checkout';
 import {readyBy} from '@supply/contract/pickup-promise';
 import type {Context} from '../platform/context';
+import {keptCopy} from '../platform/copies/versions';
 import type {Db} from '../platform/database/db';
-import {availableQty} from '../stock/stock';
+import {availableQty, WAREHOUSE} from '../stock/stock';
 import {findStore} from './directory';
 
 export async function stockAt({db, now}: Context, storeId: string, skus: string[]) {
@@ -26,13 +27,14 @@ export async function stockAt({db, now}: Context, storeId: string, skus: string[
 }
 
 /** A chain's stores share few schedules, so the promise is worked out once for each. */
-const storesBySchedule = (db: Db) =>
+const storesBySchedule = keptCopy('stores', db =>
   db
     .selectFrom('stores')
     .where('retired', '=', false)
     .groupBy(['timeZone', 'week', 'closedDates'])
     .select(['timeZone', 'week', 'closedDates', sql<string[]>`json_agg(id)`.as('ids')])
-    .execute();
+    .execute(),
+);
 
 /**
  * For each line, the locations that can fill it, and those that have only some. One row per line:
@@ -50,7 +52,7 @@ async function holdersOf(db: Db, lines: WantedLine[]) {
         coalesce(
           json_agg(json_build_array(location_id, line.qty - ${availableQty})) filter (where ${availableQty} < line.qty),
           '[]') as partly
-      from stock where stock.sku = products.sku and on_hand > held
+      from stock where stock.sku = products.sku and location_id <> ${sql.lit(WAREHOUSE)} and on_hand > held
     ) as holders`.execute(db);
   return rows;
 }
@@ -68,7 +70,7 @@ export async function availabilityOf({db, now}: Context, lines: WantedLine[]) {
   });
   const lacksAt = new Map(items.map(item => [item.storeId, item.lacks]));
   for (const {index, filled, partly} of holders) {
-    // The warehouse and retired stores hold stock too, but have no entry.
+    // Retired stores hold stock too, but have no entry.
     const record = (id: string, units: number) => lacksAt.get(id)?.fill(units, index, index + 1);
     filled.forEach(id => record(id, 0));
     partly.forEach(([id, units]) => record(id, units));

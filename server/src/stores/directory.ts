@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {nearestFirst} from '@supply/contract/distance';
 import {hoursInWords} from '@supply/contract/store-hours';
 import type {Store} from '@supply/contract/stores';
+import {keptCopy} from '../platform/copies/versions';
 import type {Db, Tables} from '../platform/database/db';
 import {found} from '../platform/errors';
 import {readCursor, writeCursor} from '../platform/paging';
@@ -18,10 +19,10 @@ export async function findStore(db: Db, id: string) {
   return toStore(found(await query.executeTakeFirst(), 'Store'));
 }
 
-export async function allStores(db: Db) {
+export const allStores = keptCopy('stores', async db => {
   const query = db.selectFrom('stores').selectAll().where('retired', '=', false).orderBy('id');
   return (await query.execute()).map(toStore);
-}
+});
 
 export async function storesNear(db: Db, postal: string, page: {cursor?: string; limit: number}) {
   const start = readCursor(z.int().min(0), page.cursor) ?? 0;

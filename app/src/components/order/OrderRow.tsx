@@ -21,6 +21,9 @@ export function OrderRow({order, showBuyer}: {order: Order; showBuyer?: boolean}
       title={order.number}
       detail={facts.join(' · ')}
       onPress={() => navigation.push('Order', {id: order.id})}>
+      <Text variant="small" numberOfLines={1}>
+        {order.lines.map(line => line.name.split(',')[0]).join(' · ')}
+      </Text>
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-1">
         <StatusChip status={order.status} />
         <Text variant="title">{formatCents(order.totalCents)}</Text>

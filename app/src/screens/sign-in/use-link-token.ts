@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Linking} from 'react-native';
+import {forgetOpeningLink} from '../../device/opening-link';
 
 const tokenIn = (url: string | null) => /\/sign-in#token=([\w-]+)/.exec(url ?? '')?.[1];
 
@@ -12,7 +13,12 @@ export function useLinkToken() {
   useEffect(() => {
     if (!isOpeningLinkSeen) {
       isOpeningLinkSeen = true;
-      void Linking.getInitialURL().then(url => setToken(tokenIn(url)));
+      void Linking.getInitialURL().then(url => {
+        if (tokenIn(url)) {
+          setToken(tokenIn(url));
+          forgetOpeningLink();
+        }
+      });
     }
     const listener = Linking.addEventListener('url', ({url}) => setToken(tokenIn(url)));
     return () => listener.remove();

@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {type FlatList, useWindowDimensions, View} from 'react-native';
+import {type FlatList, View} from 'react-native';
 import {formatMiles} from '@supply/contract/distance';
 import {Button} from '../../components/Button';
 import {FilterChip} from '../../components/Chip';
@@ -8,6 +8,7 @@ import {ListScreen} from '../../components/ListScreen';
 import {Loaded} from '../../components/Loaded';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
+import {useRoom} from '../../hooks/use-room';
 import type {ScreenProps} from '../../navigation/params';
 import {setFulfillment} from '../../services/cart';
 import {type StoreOffer, useStoreOffers} from '../../services/store-offers';
@@ -28,7 +29,7 @@ export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'
   const {origin} = whereabouts;
   const query = useStoreOffers(lines, origin);
   const myStoreId = useMyStoreId();
-  const {height, fontScale} = useWindowDimensions();
+  const {height, fontScale, isCramped} = useRoom();
   const isTall = height / fontScale >= HEIGHT_FOR_FIXED_MAP;
   const list = useRef<FlatList<StoreOffer>>(null);
   const [isStockedOnly, setIsStockedOnly] = useState(false);
@@ -98,8 +99,8 @@ export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'
           {!isTall && map}
           {!whereabouts.isSearch && <LocationNotice status={whereabouts.positionStatus} />}
           {origin && (
-            <View className="-my-1 flex-row items-center gap-2 pl-1">
-              <Text role="heading" variant="label" tone="quiet" className="flex-1">
+            <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
+              <Text role="heading" variant="label" tone="quiet" className="shrink">
                 Near {origin.label}
               </Text>
               {lines.length > 0 && (
@@ -129,17 +130,18 @@ export function StorePickerScreen({navigation, route}: ScreenProps<'StorePicker'
       }
       footer={
         selected && (
-          <View className="flex-row items-center gap-3">
-            <View className="flex-1">
+          <View className={isCramped ? 'gap-2' : 'flex-row items-center gap-3'}>
+            <View className={isCramped ? '' : 'flex-1'}>
               <Text variant="title" numberOfLines={1}>
                 {selected.name}
               </Text>
-              <Text variant="small" tone="quiet" numberOfLines={1}>
-                {formatMiles(selected.miles)} away
-              </Text>
+              {!isCramped && (
+                <Text variant="small" tone="quiet" numberOfLines={1}>
+                  {formatMiles(selected.miles)} away
+                </Text>
+              )}
             </View>
             <Button
-              className="max-w-[60%]"
               title="Pick up here"
               label={`Pick up here: ${selected.name}`}
               disabled={!selected.readyBy}

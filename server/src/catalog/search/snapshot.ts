@@ -1,38 +1,17 @@
 import {sql} from 'kysely';
-import {batched} from '../../platform/database/batched';
-import {compiled} from '../../platform/database/compiled';
+import {Copies} from '../../platform/copies/copies';
+import {keptCopy, versionsOf} from '../../platform/copies/versions';
 import type {Db} from '../../platform/database/db';
 import {WAREHOUSE} from '../../stock/stock';
 import {buildCatalogIndex, type CatalogIndex} from './catalog-index';
-import {Copies} from './copies';
 
 /** A number for some of the products, such as one company's prices. */
 type Overlay = Map<number, number> & {highest: number};
 
-const catalogs = new WeakMap<Db, Copies<{index: CatalogIndex; overlays: Copies<Overlay>}>>();
-
-function catalogAt(db: Db, version: number) {
-  const copies = catalogs.get(db) ?? new Copies();
-  catalogs.set(db, copies);
-  return copies.atLeast('catalog', version, async () => ({
-    index: await buildCatalogIndex(db),
-    overlays: new Copies<Overlay>(({size}) => size),
-  }));
-}
-
-const versionRows = batched(
-  compiled((db, {keys}: {keys: string[]}) =>
-    db
-      .selectFrom('searchVersions')
-      .select(['part', 'version'])
-      .where(sql<boolean>`part = any(${keys})`),
-  ),
-);
-
-async function versionsOf(db: Db, parts: string[]) {
-  const rows = await versionRows(db, ...parts);
-  return (part: string) => rows.find(row => row.part === part)?.version ?? 0;
-}
+export const currentCatalog = keptCopy('catalog', async db => ({
+  index: await buildCatalogIndex(db),
+  overlays: new Copies<Overlay>(({size}) => size),
+}));
 
 interface OverlayQuery {
   execute: () => Promise<{sku: string; value: number}[]>;
@@ -66,7 +45,7 @@ export async function snapshotFor(db: Db, companyId: string, storeId?: string) {
     inStore: `stock:${storeId ?? WAREHOUSE}`,
   };
   const versionOf = await versionsOf(db, ['catalog', ...Object.values(parts)]);
-  const {index, overlays} = await catalogAt(db, versionOf('catalog'));
+  const {index, overlays} = await currentCatalog(db, versionOf('catalog'));
   const overlay = (part: string, query: () => OverlayQuery) =>
     overlays.atLeast(part, versionOf(part), () => loadOverlay(index, query()));
   const [prices, purchases, soldOut, inStore] = await Promise.all([
@@ -89,7 +68,3 @@ export async function snapshotFor(db: Db, companyId: string, storeId?: string) {
 }
 
 export type Snapshot = Awaited<ReturnType<typeof snapshotFor>>;
-
-export async function refreshCatalogIndex(db: Db) {
-  await catalogAt(db, (await versionsOf(db, ['catalog']))('catalog'));
-}

@@ -22,9 +22,10 @@ create table products (
 );
 create index on products (regexp_replace(lower(sku), '[[:space:][:punct:]]', '', 'g'));
 
+-- Neither this nor stock has a foreign key: imports check the SKUs far faster, and no product is ever deleted.
 create table product_barcodes (
-  gtin text not null,
-  sku text collate "C" not null references products,
+  gtin text collate "C" not null,
+  sku text collate "C" not null,
   primary key (gtin, sku)
 );
 create index on product_barcodes (sku);
@@ -53,13 +54,13 @@ create table stores (
 );
 
 create table stock (
-  location_id text not null,
-  sku text collate "C" not null references products,
+  location_id text collate "C" not null,
+  sku text collate "C" not null,
   on_hand int not null check (on_hand >= 0),
   held int not null default 0 check (held >= 0),
   primary key (location_id, sku)
 );
-create index on stock (sku);
+create index on stock (sku) where location_id <> '';
 
 create table printers (
   id uuid primary key default gen_random_uuid(),

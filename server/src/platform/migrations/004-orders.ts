@@ -60,7 +60,8 @@ create table orders (
   unique (user_id, idempotency_key)
 );
 create index on orders (user_id, created_at, number);
-create index on orders (company_id, created_at, number);
+create index on orders (company_id, created_at, number)
+  include (id, user_id, status, payment, cost_center, total_cents);
 create index on orders (company_id, created_at) where status = 'pending_approval';
 
 create table order_lines (

@@ -7,62 +7,64 @@ const onAnyChange = (table: string, run: string) =>
   ]
     .map(
       ([event, rows]) => `
-create trigger search_${event} after ${event} on ${table}
+create trigger copy_${event} after ${event} on ${table}
 referencing ${rows} table as changed for each statement execute function ${run};`,
     )
     .join('');
 
 export default `
--- Each process searches its own copy of these parts, and reloads one whose version has risen.
-create table search_versions (
+-- Each process keeps its own copy of these parts, and reloads one whose version has risen.
+create table copy_versions (
   part text primary key,
   version int not null,
   raised_by xid8 not null
 );
 
-create function raise_search_versions(parts text[]) returns void language plpgsql as $$
+create function raise_copy_versions(parts text[]) returns void language plpgsql as $$
 begin
-  insert into search_versions
+  insert into copy_versions
   select part, 1, pg_current_xact_id() from unnest(parts) part order by part
-  on conflict (part) do update set version = search_versions.version + 1, raised_by = excluded.raised_by
-  where search_versions.raised_by <> excluded.raised_by;
+  on conflict (part) do update set version = copy_versions.version + 1, raised_by = excluded.raised_by
+  where copy_versions.raised_by <> excluded.raised_by;
 end $$;
 
-create function catalog_changed() returns trigger language plpgsql as $$
+create function part_changed() returns trigger language plpgsql as $$
 begin
-  perform raise_search_versions('{catalog}') where exists (select from changed);
+  perform raise_copy_versions(array[tg_argv[0]]) where exists (select from changed);
   return null;
 end $$;
-${onAnyChange('products', 'catalog_changed()')}
-${onAnyChange('printer_supplies', 'catalog_changed()')}
+${onAnyChange('products', `part_changed('catalog')`)}
+${onAnyChange('printers', `part_changed('catalog')`)}
+${onAnyChange('printer_supplies', `part_changed('catalog')`)}
+${onAnyChange('stores', `part_changed('stores')`)}
 
 create function company_part_changed() returns trigger language plpgsql as $$
 begin
-  perform raise_search_versions(array(select distinct tg_argv[0] || ':' || company_id from changed));
+  perform raise_copy_versions(array(select distinct tg_argv[0] || ':' || company_id from changed));
   return null;
 end $$;
 ${onAnyChange('contract_prices', `company_part_changed('prices')`)}
 
 create function stock_rows_changed() returns trigger language plpgsql as $$
 begin
-  perform raise_search_versions(array(select distinct 'stock:' || location_id from changed));
+  perform raise_copy_versions(array(select distinct 'stock:' || location_id from changed));
   return null;
 end $$;
-create trigger search_insert after insert on stock
+create trigger copy_insert after insert on stock
 referencing new table as changed for each statement execute function stock_rows_changed();
-create trigger search_delete after delete on stock
+create trigger copy_delete after delete on stock
 referencing old table as changed for each statement execute function stock_rows_changed();
 
 -- Only selling out or coming back counts, so ordinary orders never queue for the version's row.
 create function stock_levels_changed() returns trigger language plpgsql as $$
 begin
-  perform raise_search_versions(array_agg(distinct 'stock:' || location_id)) from (
+  perform raise_copy_versions(array_agg(distinct 'stock:' || location_id)) from (
     select location_id, sku, on_hand > held from later
     except select location_id, sku, on_hand > held from earlier
   ) flipped having count(*) > 0;
   return null;
 end $$;
-create trigger search_update after update on stock
+create trigger copy_update after update on stock
 referencing old table as earlier new table as later
 for each statement execute function stock_levels_changed();
 
@@ -94,8 +96,8 @@ begin
   return null;
 end $$;
 -- Deferred, because an order's lines are written after it.
-create constraint trigger search_insert after insert on orders initially deferred
+create constraint trigger copy_insert after insert on orders initially deferred
 for each row when (is_purchase(new.status)) execute function record_purchases();
-create constraint trigger search_update after update of status on orders initially deferred
+create constraint trigger copy_update after update of status on orders initially deferred
 for each row when (is_purchase(new.status) <> is_purchase(old.status)) execute function record_purchases();
 `;

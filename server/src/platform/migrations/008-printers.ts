@@ -1,21 +1,4 @@
 export default `
--- Changes with anything that the finder's in-memory indexes are built from.
-create table finder_edition (id uuid primary key);
-insert into finder_edition values (gen_random_uuid());
-
-create function renew_finder_edition() returns trigger language plpgsql as $$
-begin
-  update finder_edition set id = gen_random_uuid();
-  return null;
-end $$;
-
-create trigger renew_finder_edition after insert or update or delete on printers
-  for each statement execute function renew_finder_edition();
-create trigger renew_finder_edition after insert or update or delete on printer_supplies
-  for each statement execute function renew_finder_edition();
-create trigger renew_finder_edition after insert or update or delete on products
-  for each statement execute function renew_finder_edition();
-
 create table saved_printers (
   id uuid primary key default gen_random_uuid(),
   company_id text not null references companies,

@@ -8,6 +8,7 @@ import {QrCode} from '../../../components/QrCode';
 import {Row} from '../../../components/Row';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
+import {useRoom} from '../../../hooks/use-room';
 import {ROLES} from '../wording';
 
 function initialsOf(name: string) {
@@ -46,17 +47,20 @@ function AccountCode({user, company, onClose}: Profile & {onClose: () => void}) 
 export function ProfileHeader(profile: Profile) {
   const {user, company} = profile;
   const [showsCode, setShowsCode] = useState(false);
+  const {isCramped} = useRoom();
   return (
     <>
       <RowGroup>
         <View className="flex-row items-center gap-4 p-4">
-          <View
-            aria-hidden
-            className="h-16 w-16 items-center justify-center rounded-full bg-brand-tint">
-            <Text variant="figure" tone="brand" maxFontSizeMultiplier={1.2}>
-              {initialsOf(user.name)}
-            </Text>
-          </View>
+          {!isCramped && (
+            <View
+              aria-hidden
+              className="h-16 w-16 items-center justify-center rounded-full bg-brand-tint">
+              <Text variant="figure" tone="brand" maxFontSizeMultiplier={1.2}>
+                {initialsOf(user.name)}
+              </Text>
+            </View>
+          )}
           <View className="flex-1 gap-0.5">
             <Text role="heading" variant="heading">
               {user.name}

@@ -22,8 +22,8 @@ export function Headline({spend, scope}: {spend: Spend; scope: string}) {
       <Text variant="figure" tone="on-fill">
         {formatCents(spend.totalCents)}
       </Text>
-      <View className="flex-row items-center gap-1">
-        <Text variant="small" tone="on-fill" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-1">
+        <Text variant="small" tone="on-fill" className="shrink grow">
           {scope}
         </Text>
         <Text variant="strong" tone="on-fill">

@@ -64,7 +64,7 @@ export function OrderTicket({
         />
       )}
       {order.lines.map(line => (
-        <View key={line.sku} className="flex-row gap-3">
+        <View key={line.sku} className="flex-row items-start gap-3">
           <Text variant="title" className="min-w-10 text-right">
             {line.qty} ×
           </Text>

@@ -101,8 +101,8 @@ export const ListItemCard = memo(({item, isEditable, isSelected, onToggle}: Prop
         )
       }>
       {(!!note || isEditable) && (
-        <View className="flex-row items-center pl-1">
-          <Text variant="small" tone="quiet" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end pl-1">
+          <Text variant="small" tone="quiet" className="shrink grow">
             {note}
           </Text>
           {isEditable && <Note item={item} />}

@@ -7,11 +7,13 @@ import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {useRoom} from '../../../hooks/use-room';
 import {useAppNavigation} from '../../../navigation/use-app-navigation';
 import {usePrinterBrands} from '../../../services/printers';
 
 export function Brands() {
   const navigation = useAppNavigation();
+  const {isCramped} = useRoom();
   return (
     <Section title="Step 1 · Choose the brand">
       <Loaded query={usePrinterBrands()}>
@@ -21,7 +23,7 @@ export function Brands() {
               <Touchable
                 key={name}
                 onPress={() => navigation.push('Models', {brand: name})}
-                className={`${CARD} grow basis-2/5 flex-row items-center gap-1 py-3 pl-4 pr-3`}>
+                className={`${CARD} grow ${isCramped ? 'basis-full' : 'basis-2/5'} flex-row items-center gap-1 py-3 pl-4 pr-3`}>
                 <View className="flex-1">
                   <Text variant="title">{name}</Text>
                   <Text variant="small" tone="quiet">

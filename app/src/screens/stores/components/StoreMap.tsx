@@ -68,7 +68,7 @@ export function StoreMap({origin, offers, selected, onSelect}: Props) {
         onMoved={setView}
       />
       <View className="pointer-events-none absolute bottom-0 right-0 rounded-tl-lg bg-card pl-2 pr-3">
-        <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1}>
+        <Text variant="badge" tone="quiet" maxFontSizeMultiplier={1}>
           {TILES.attribution}
         </Text>
       </View>

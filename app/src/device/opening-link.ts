@@ -1,0 +1,2 @@
+/** A phone has no address bar to keep a link in. */
+export function forgetOpeningLink() {}

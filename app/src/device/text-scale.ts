@@ -1,0 +1,2 @@
+/** How much larger than normal the user has set text. */
+export const textScaleOf = (window: {fontScale: number}) => window.fontScale;
