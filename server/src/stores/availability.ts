@@ -36,22 +36,27 @@ const storesBySchedule = keptCopy('stores', db =>
     .execute(),
 );
 
+/** Imports refuse control characters in ids. */
+const ID_SEPARATOR = '\x1f';
+
 /**
  * For each line, the locations that can fill it, and those that have only some. One row per line:
  * reading a row per store and line would take longer than finding them.
  */
 async function holdersOf(db: Db, lines: WantedLine[]) {
-  const {rows} = await sql<{index: number; filled: string[]; partly: [string, number][]}>`
+  const {rows} = await sql<{
+    index: number;
+    filled: string | null;
+    partly: [string, number][] | null;
+  }>`
     select line.number::int - 1 as index, holders.*
     from unnest(${lines.map(line => line.sku)}::text[], ${lines.map(line => line.qty)}::int[])
       with ordinality as line (sku, qty, number)
     join products on products.sku = line.sku and not products.discontinued,
     lateral (
       select
-        coalesce(json_agg(location_id) filter (where ${availableQty} >= line.qty), '[]') as filled,
-        coalesce(
-          json_agg(json_build_array(location_id, line.qty - ${availableQty})) filter (where ${availableQty} < line.qty),
-          '[]') as partly
+        string_agg(location_id, ${ID_SEPARATOR}) filter (where on_hand - held >= line.qty) as filled,
+        json_agg(json_build_array(location_id, line.qty - (on_hand - held))) filter (where on_hand - held < line.qty) as partly
       from stock where stock.sku = products.sku and location_id <> ${sql.lit(WAREHOUSE)} and on_hand > held
     ) as holders`.execute(db);
   return rows;
@@ -69,11 +74,15 @@ export async function availabilityOf({db, now}: Context, lines: WantedLine[]) {
     }));
   });
   const lacksAt = new Map(items.map(item => [item.storeId, item.lacks]));
+  // Retired stores hold stock too, but have no entry.
+  const nowhere: number[] = [];
   for (const {index, filled, partly} of holders) {
-    // Retired stores hold stock too, but have no entry.
-    const record = (id: string, units: number) => lacksAt.get(id)?.fill(units, index, index + 1);
-    filled.forEach(id => record(id, 0));
-    partly.forEach(([id, units]) => record(id, units));
+    for (const id of filled?.split(ID_SEPARATOR) ?? []) {
+      (lacksAt.get(id) ?? nowhere)[index] = 0;
+    }
+    for (const [id, units] of partly ?? []) {
+      (lacksAt.get(id) ?? nowhere)[index] = units;
+    }
   }
   return {items, nextCursor: null, checkedAt: checkedAt.toISOString()};
 }

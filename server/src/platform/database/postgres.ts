@@ -54,8 +54,8 @@ export async function openPostgres(url: string, log: FastifyBaseLogger) {
     types,
     max: 10,
     connectionTimeoutMillis: 10_000,
-    // Compiling a plan costs more than any of these statements takes to run.
-    options: '-c jit=off',
+    // Compiling a plan costs more than these statements take, and the default page cost is a spinning disk's.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // A lost connection emits an error, which would end the process if nobody listened.
   pool.on('error', () => {});
