@@ -91,6 +91,7 @@ describe('spend', () => {
           fulfillment: 'ship',
           place: '{}',
           lines: '[]',
+          history: '[]',
           costCenter: order.costCenter,
           payment: 'account',
           subtotalCents: sum(order.lines, lineTotal),

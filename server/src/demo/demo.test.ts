@@ -30,7 +30,11 @@ const distinct = values => [...new Set(values)].sort();
 test('the past sent no mail, lies in the past, and left only its last hours unread', async () => {
   expect(await all('outbox')).toEqual([]);
   expect((await program.nobody.get('/demo/mail')).items).toEqual([]);
-  expect((await all('orderHistory')).filter(step => step.at > new Date())).toEqual([]);
+  expect(
+    (await all('orders'))
+      .flatMap(order => order.history)
+      .filter(step => new Date(step.at) > new Date()),
+  ).toEqual([]);
   const unread = (await all('notifications')).filter(notice => !notice.read);
   expect(unread.length).toBeGreaterThan(0);
   expect(unread.filter(notice => Date.now() - notice.createdAt > 9 * HOUR)).toEqual([]);

@@ -2,23 +2,21 @@ import {sql} from 'kysely';
 import {formatCents} from '@supply/contract/money';
 import {notify} from '../notifications/notify';
 import type {Context} from '../platform/context';
+import {compiled} from '../platform/database/compiled';
 import type {OrderRow} from './tables';
+
+const ableToDecide = compiled((db, {companyId, userId, approverId}: OrderRow) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '<>', userId)
+    .where(sql<boolean>`active and (role = 'admin' or role = 'approver' and id = ${approverId})`),
+);
 
 /** The assigned approver; the company's other admins if that person cannot act or `copyAdmins`. */
 export async function decidersOf({db}: Context, order: OrderRow, copyAdmins = false) {
-  const able = await db
-    .selectFrom('users')
-    .select('id')
-    .where('companyId', '=', order.companyId)
-    .where('active', '=', true)
-    .where('id', '<>', order.userId)
-    .where(eb =>
-      eb.or([
-        eb('role', '=', 'admin'),
-        eb.and({role: 'approver', id: order.approverId ?? order.userId}),
-      ]),
-    )
-    .execute();
+  const able = await ableToDecide(db, order);
   const ids = able.map(user => user.id);
   const assigned = ids.filter(id => id === order.approverId);
   return assigned.length > 0 && !copyAdmins ? assigned : ids;
@@ -30,17 +28,13 @@ export async function requestApproval(
   userIds: string[],
   isReminder = false,
 ) {
-  const buyer = await tx.db
-    .selectFrom('users')
-    .select('name')
-    .where('id', '=', order.userId)
-    .executeTakeFirstOrThrow();
+  const buyerName = order.history[0]?.by;
   const isPickup = order.fulfillment === 'pickup';
   await notify(tx, userIds, order.id, {
     type: 'approval_request',
     title: `${isReminder ? 'Reminder: ' : ''}${isPickup ? 'Urgent pickup order' : 'Order'} ${order.number} needs approval`,
     body:
-      `${buyer.name} asks you to approve ${formatCents(order.totalCents)}.` +
+      `${buyerName} asks you to approve ${formatCents(order.totalCents)}.` +
       (isPickup ? ` The one-hour pickup at ${order.place.label} starts when you approve.` : ''),
     alsoByMail: true,
   });

@@ -15,10 +15,7 @@ const FIELDS_FOR_ALL = sql.raw(`
   'subtotalCents', subtotal_cents, 'taxCents', tax_cents, 'totalCents', total_cents,
   'collector', collector, 'shortSkus', short_skus, 'readyBy', ${iso('ready_by')},
   'createdAt', ${iso('orders.created_at')}, 'updatedAt', ${iso('orders.updated_at')},
-  'lines', orders.lines,
-  'history', (select json_agg(change) from (
-    select ${iso('at')} as at, status, by_name as by, note
-    from order_history where order_id = orders.id order by position) change),
+  'lines', orders.lines, 'history', history,
   'shipments', (select coalesce(json_agg(shipment), '[]') from (
     select id, order_id as "orderId", carrier, tracking_number as "trackingNumber", events
     from shipments where order_id = orders.id order by tracking_number) shipment)`);

@@ -1,17 +1,20 @@
+import {sql} from 'kysely';
 import {type OrderRequest, poNumberFor, type Quote} from '@supply/contract/checkout';
 import {problemWith} from '@supply/contract/fields';
 import {MINUTE} from '@supply/contract/time';
 import {lockCart, removeOrdered} from '../carts/cart';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
+import {compiled} from '../platform/database/compiled';
 import {ApiError, conflict, invalid} from '../platform/errors';
 import {hashOf} from '../platform/secrets';
 import {inTransaction} from '../platform/transaction';
 import {creditPrinters} from '../printers/picks';
 import {moveStock, WAREHOUSE} from '../stock/stock';
+import {announce} from './announce';
 import {loadOrder} from './order-view';
 import {priceRequest} from './quote';
-import {recordStatus} from './transition';
+import {onReaching} from './transition';
 
 /** Another order took the stock between the quote and the hold. */
 class StockGone extends Error {}
@@ -50,6 +53,25 @@ const isAsSeen = (quote: Quote, request: OrderRequest) =>
   quote.totalCents === request.totalCents &&
   quote.lines.every((line, index) => line.unitPriceCents === request.lines[index]?.unitPriceCents);
 
+const placedUnder = compiled(
+  (db, {userId, idempotencyKey}: {userId: string; idempotencyKey: string}) =>
+    db
+      .selectFrom('orders')
+      .select(['id', 'requestHash'])
+      .where('userId', '=', userId)
+      .where('idempotencyKey', '=', idempotencyKey),
+);
+
+const copyLines = compiled(
+  (_db, {id}: {id: string}) => sql`
+  insert into order_lines (order_id, company_id, sku, name, uom, category_path, image_url, qty,
+    unit_price_cents, list_price_cents, position)
+  select id, company_id, line.* from orders, rows from (json_to_recordset(lines) as (
+    sku text, name text, uom text, "categoryPath" text[], "imageUrl" text, qty int,
+    "unitPriceCents" int, "listPriceCents" int)) with ordinality line
+  where id = ${id}`,
+);
+
 async function placeOrder(
   tx: Context,
   caller: Caller,
@@ -59,12 +81,7 @@ async function placeOrder(
   const {db} = tx;
   const cart = await lockCart(db, caller.id);
   const requestHash = hashOf(JSON.stringify(request));
-  const earlier = await db
-    .selectFrom('orders')
-    .select(['id', 'requestHash'])
-    .where('userId', '=', caller.id)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
+  const [earlier] = await placedUnder(db, {userId: caller.id, idempotencyKey});
   if (earlier) {
     if (earlier.requestHash !== requestHash) {
       throw new ApiError(
@@ -91,12 +108,16 @@ async function placeOrder(
 
   const waits = quote.needsApproval;
   const card = request.payment === 'card' ? caller.company.cardOnFile : null;
+  const fresh = {storeId: destination.storeId, card, charge: null, history: []};
+  const reached = await onReaching(tx, fresh, waits ? 'pending_approval' : 'submitted', {
+    by: caller,
+  });
   const order = await db
     .insertInto('orders')
     .values({
       userId: caller.id,
       companyId: caller.companyId,
-      status: waits ? 'pending_approval' : 'submitted',
+      ...reached,
       fulfillment: request.fulfillment,
       storeId: destination.storeId,
       shipToId: destination.shipToId,
@@ -115,24 +136,13 @@ async function placeOrder(
       idempotencyKey,
       requestHash,
       createdAt: tx.now(),
-      updatedAt: tx.now(),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await db
-    .insertInto('orderLines')
-    .values(
-      quote.lines.map((line, position) => ({
-        ...line,
-        position,
-        orderId: order.id,
-        companyId: order.companyId,
-      })),
-    )
-    .execute();
+  await copyLines(db, order);
   await creditPrinters(db, order);
   await removeOrdered(tx, caller.id, quote.lines);
-  await recordStatus(tx, order, 'submit', {by: caller});
+  await announce(tx, order, 'submit', {by: caller});
   // Last, because other buyers wait on these rows until the commit.
   if (!(await moveStock(db, 'hold', destination.storeId ?? WAREHOUSE, quote.lines))) {
     throw new StockGone();

@@ -1,7 +1,7 @@
 import type {ColumnType, Generated, Selectable} from 'kysely';
 import type {Fulfillment} from '@supply/contract/cart';
 import type {OrderStatus} from '@supply/contract/order-states';
-import type {Collector, OrderLine, Payment} from '@supply/contract/orders';
+import type {Collector, OrderLine, Payment, StatusChange} from '@supply/contract/orders';
 import type {Place} from '@supply/contract/profile';
 import type {Shipment} from '@supply/contract/shipments';
 import type {Json} from '../platform/database/db';
@@ -17,6 +17,7 @@ interface OrdersTable {
   shipToId: string | null;
   place: Json<Place>;
   lines: Json<OrderLine[]>;
+  history: Json<StatusChange[]>;
   poNumber: string | null;
   costCenter: string | null;
   payment: Payment;
@@ -45,14 +46,6 @@ declare module '../platform/database/db' {
   interface Tables {
     orders: OrdersTable;
     orderLines: OrderLine & {orderId: string; position: number; companyId: string};
-    orderHistory: {
-      orderId: string;
-      position: Generated<number>;
-      at: Date;
-      status: OrderStatus;
-      byName: string | null;
-      note: string | null;
-    };
     /** Which reminders an order has had, so that each goes out once. */
     orderReminders: {orderId: string; kind: string};
     shipments: {

@@ -1,13 +1,19 @@
 import type {Updateable} from 'kysely';
 import {mayDecide} from '@supply/contract/approval';
-import {allows, type OrderAction, STATUS_LABELS, TRANSITIONS} from '@supply/contract/order-states';
+import {
+  allows,
+  type OrderAction,
+  type OrderStatus,
+  STATUS_LABELS,
+  TRANSITIONS,
+} from '@supply/contract/order-states';
 import {readyBy} from '@supply/contract/pickup-promise';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
 import type {Tables} from '../platform/database/db';
 import {conflict, forbidden, found} from '../platform/errors';
 import {moveStock, WAREHOUSE} from '../stock/stock';
-import {announce, type Cause, type OrderEvent} from './announce';
+import {announce, type Cause} from './announce';
 import type {OrderRow} from './tables';
 
 /** With a caller, another company's order is not found. */
@@ -41,51 +47,27 @@ function checkAllowed(order: OrderRow, action: OrderAction, caller?: Caller) {
   }
 }
 
-/** What else changes on an order when it reaches its status. */
-async function consequencesOf(
+/** The columns that change when an order, new or stored, reaches a status. */
+export async function onReaching(
   {db, now}: Context,
-  order: OrderRow,
-): Promise<Updateable<Tables['orders']>> {
-  if (order.status === 'cancelled' && order.charge) {
-    return {charge: 'voided'};
-  }
-  if (order.status !== 'submitted') {
-    return {};
-  }
-  const store =
-    order.storeId &&
-    (await db.selectFrom('stores').selectAll().where('id', '=', order.storeId).executeTakeFirst());
-  return {...(order.card && {charge: 'recorded'}), ...(store && {readyBy: readyBy(store, now())})};
-}
-
-/** Writes the history row and tells people, for an order that has just reached its status. */
-export async function recordStatus(
-  tx: Context,
-  reached: OrderRow,
-  event: OrderEvent,
-  cause: Cause,
+  order: Pick<OrderRow, 'storeId' | 'card' | 'charge' | 'history'>,
+  status: OrderStatus,
+  {by, note}: Cause,
 ) {
-  const changes = await consequencesOf(tx, reached);
-  const order = Object.keys(changes).length
-    ? await tx.db
-        .updateTable('orders')
-        .set(changes)
-        .where('id', '=', reached.id)
-        .returningAll()
-        .executeTakeFirstOrThrow()
-    : reached;
-  await tx.db
-    .insertInto('orderHistory')
-    .values({
-      orderId: order.id,
-      at: tx.now(),
-      status: order.status,
-      byName: cause.by?.name,
-      note: cause.note,
-    })
-    .execute();
-  await announce(tx, order, event, cause);
-  return order;
+  const step = {at: now().toISOString(), status, by: by?.name ?? null, note: note ?? null};
+  const isSubmitted = status === 'submitted';
+  const store =
+    isSubmitted && order.storeId
+      ? await db.selectFrom('stores').selectAll().where('id', '=', order.storeId).executeTakeFirst()
+      : undefined;
+  return {
+    status,
+    history: JSON.stringify([...order.history, step]),
+    updatedAt: now(),
+    ...(store && {readyBy: readyBy(store, now())}),
+    ...(isSubmitted && order.card && {charge: 'recorded' as const}),
+    ...(status === 'cancelled' && order.charge && {charge: 'voided' as const}),
+  };
 }
 
 /** The one way that an order's status changes. Call it in a transaction. */
@@ -104,9 +86,10 @@ export async function transition(
   }
   const reached = await tx.db
     .updateTable('orders')
-    .set({...alsoSet, status: to, updatedAt: tx.now()})
+    .set({...alsoSet, ...(await onReaching(tx, before, to, cause))})
     .where('id', '=', orderId)
     .returningAll()
     .executeTakeFirstOrThrow();
-  return recordStatus(tx, reached, action, cause);
+  await announce(tx, reached, action, cause);
+  return reached;
 }

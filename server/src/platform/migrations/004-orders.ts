@@ -39,8 +39,9 @@ create table orders (
   store_id text references stores,
   ship_to_id uuid references addresses,
   place jsonb not null,
-  -- The lines never change, so they are kept ready to send. order_lines is for searching and summing.
+  -- Lines and history are kept ready to send. order_lines is for searching and summing.
   lines json not null,
+  history json not null,
   po_number text,
   cost_center text,
   payment text not null,
@@ -79,16 +80,6 @@ create table order_lines (
   primary key (order_id, position)
 );
 create index on order_lines (company_id, sku);
-
-create table order_history (
-  order_id uuid not null references orders,
-  position bigint generated always as identity,
-  at timestamptz not null,
-  status text not null,
-  by_name text,
-  note text,
-  primary key (order_id, position)
-);
 
 create table order_reminders (
   order_id uuid not null references orders,
