@@ -71,5 +71,3 @@ export async function startService(settings: Settings, options: ServiceOptions =
   running = startJobs(ctx, jobs);
   return {ctx, url, stop};
 }
-
-export type Service = Awaited<ReturnType<typeof startService>>;
