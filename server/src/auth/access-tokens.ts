@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {jwtVerify, SignJWT} from 'jose';
 import {MINUTE, SECOND, shifted} from '@supply/contract/time';
 import type {Context} from '../platform/context';
@@ -9,6 +10,8 @@ export const signAccessToken = ({signingKey, now}: Context, userId: string, sess
   new SignJWT({sid: sessionId})
     .setProtectedHeader({alg: 'HS256'})
     .setSubject(userId)
+    // Without it, two tokens of one second would be the same, and the app could not tell old from new.
+    .setJti(randomUUID())
     .setIssuedAt(now())
     .setExpirationTime(shifted(now(), LIFETIME_MS))
     .sign(signingKey);

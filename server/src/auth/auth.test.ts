@@ -97,3 +97,10 @@ test('signing out and deactivation both hold at once', async () => {
   expect((await second.send('GET', '/me')).status).toBe(401);
   expect((await post('/auth/refresh', {refreshToken: second.refreshToken})).status).toBe(401);
 });
+
+test('a refresh within the same second still gives a different access token', async () => {
+  server.clock.freezeAt(server.clock.now());
+  const {accessToken, refreshToken} = await server.signIn(await newEmail());
+  const renewed = await server.nobody.post('/auth/refresh', {refreshToken});
+  expect(renewed.accessToken).not.toBe(accessToken);
+});
