@@ -4,6 +4,7 @@ import type {ChangeOf} from '@supply/contract/edits';
 import {MAX_CART_LINES} from '@supply/contract/limits';
 import {compiled} from '../platform/database/compiled';
 import {conflict, found} from '../platform/errors';
+import {findStore} from '../stores/directory';
 import {beats, type Editing, positionOf, type Stamp} from '../sync/stamp';
 
 /** Checks and writes in one statement, because this is the write that the server does most. */
@@ -46,10 +47,7 @@ export async function setFulfillment(
   {fulfillment, storeId}: ChangeOf<'cart.fulfillment'>,
 ) {
   if (storeId !== null) {
-    found(
-      await db.selectFrom('stores').select('id').where('id', '=', storeId).executeTakeFirst(),
-      'Store',
-    );
+    await findStore(db, storeId);
   }
   await db
     .updateTable('carts')

@@ -2,12 +2,7 @@ import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 import {found} from '../platform/errors';
 import {hashOf, newSecret} from '../platform/secrets';
-
-export const findStore = async (db: Db, storeId: string | null) =>
-  found(
-    await db.selectFrom('stores').selectAll().where('id', '=', storeId).executeTakeFirst(),
-    'Store',
-  );
+import {findStore} from '../stores/directory';
 
 export async function issueStoreKey({db, now, publicUrl}: Context, storeId: string, label: string) {
   await findStore(db, storeId);

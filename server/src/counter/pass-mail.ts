@@ -1,11 +1,10 @@
 import {renderSVG} from 'uqr';
 import {formatPlace} from '@supply/contract/profile';
-import {hoursInWords} from '@supply/contract/store-hours';
 import {loadOrder} from '../orders/order-view';
 import type {OrderRow} from '../orders/tables';
 import type {Context} from '../platform/context';
 import {queueMail} from '../platform/mail';
-import {findStore} from './keys';
+import {findStore} from '../stores/directory';
 
 async function qrPicture(code: string) {
   const {default: sharp} = await import('sharp');
@@ -18,11 +17,11 @@ async function qrPicture(code: string) {
 /** The pickup pass of a ready order, as the text and picture of an e-mail. */
 export async function passOf({db}: Context, order: OrderRow) {
   const {lines, userName} = await loadOrder(db, order.id, null);
-  const store = await findStore(db, order.storeId);
+  const store = await findStore(db, order.storeId ?? '');
   const code = order.pickupCode ?? '';
   const body = [
     `Pickup code: ${code}\nSay it at the counter, or show the attached picture.`,
-    [order.place.label, formatPlace(order.place), hoursInWords(store.week), store.phone]
+    [order.place.label, formatPlace(order.place), store.hours, store.phone]
       .filter(Boolean)
       .join('\n'),
     lines.map(line => `${line.qty} × ${line.name}`).join('\n'),

@@ -14,10 +14,11 @@ import type {Staff} from '../platform/caller';
 import type {Context} from '../platform/context';
 import {DONE, endpoint} from '../platform/endpoint';
 import {found, invalid} from '../platform/errors';
+import {findStore} from '../stores/directory';
 import {cannotFill, handOver, markReady, reshelve} from './actions';
 import {nameCollector} from './collector';
 import {counterOrders, loadCounterOrder} from './counter-view';
-import {findStore, issueStoreKey, removeStoreKey, storeKeysOf} from './keys';
+import {issueStoreKey, removeStoreKey, storeKeysOf} from './keys';
 
 interface CounterCall {
   ctx: Context;

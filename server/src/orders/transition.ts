@@ -13,6 +13,7 @@ import type {Context} from '../platform/context';
 import type {Tables} from '../platform/database/db';
 import {conflict, forbidden, found} from '../platform/errors';
 import {moveStock, WAREHOUSE} from '../stock/stock';
+import {findStore} from '../stores/directory';
 import {announce, type Cause} from './announce';
 import type {OrderRow} from './tables';
 
@@ -56,10 +57,7 @@ export async function onReaching(
 ) {
   const step = {at: now().toISOString(), status, by: by?.name ?? null, note: note ?? null};
   const isSubmitted = status === 'submitted';
-  const store =
-    isSubmitted && order.storeId
-      ? await db.selectFrom('stores').selectAll().where('id', '=', order.storeId).executeTakeFirst()
-      : undefined;
+  const store = isSubmitted && order.storeId ? await findStore(db, order.storeId) : undefined;
   return {
     status,
     history: JSON.stringify([...order.history, step]),
