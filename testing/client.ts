@@ -30,10 +30,13 @@ export function clientOf(url, bearer?) {
       body: isRaw ? body : JSON.stringify(body),
     });
     const isJson = response.headers.get('content-type')?.includes('application/json');
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const receivedAt = performance.now();
     return {
       status: response.status,
       headers: response.headers,
-      body: await (isJson ? response.json() : response.text()),
+      body: isJson ? JSON.parse(String(bytes)) : String(bytes),
+      receivedAt,
     };
   }
   const succeed = method => async (path, body?, headers?) => {
