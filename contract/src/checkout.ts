@@ -19,14 +19,17 @@ import {route} from './route';
 export const wantedLine = z.object({sku, qty});
 export type WantedLine = z.infer<typeof wantedLine>;
 
-export const linesOf = <Line extends z.ZodType<WantedLine>>(line: Line) =>
+export const distinctLines = <Line extends z.ZodType<WantedLine>>(line: Line) =>
   z
     .array(line)
-    .min(1, 'Add at least one item.')
     .max(MAX_CART_LINES)
-    .refine(lines => new Set(lines.map(each => each.sku)).size === lines.length, {
-      message: 'List each SKU once.',
-    });
+    .refine(
+      lines => new Set(lines.map(each => each.sku)).size === lines.length,
+      'List each SKU once.',
+    );
+
+const linesOf = <Line extends z.ZodType<WantedLine>>(line: Line) =>
+  distinctLines(line).min(1, 'Add at least one item.');
 
 const quoteRequest = z.object({
   lines: linesOf(wantedLine),

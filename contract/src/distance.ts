@@ -17,7 +17,7 @@ export function milesBetween(a: Point, b: Point) {
 
 export const nearestFirst = <Place extends Point>(places: readonly Place[], origin: Point) =>
   places
-    .map(place => ({...place, miles: milesBetween(origin, place)}))
+    .map(place => ({place, miles: milesBetween(origin, place)}))
     .sort((a, b) => a.miles - b.miles);
 
 export const formatMiles = (miles: number) =>

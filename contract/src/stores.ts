@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {wantedLine} from './checkout';
+import {distinctLines, wantedLine} from './checkout';
 import {pageOf, pageQuery, queryList, requiredText, sku, storeId, timestamp} from './fields';
-import {MAX_CART_LINES} from './limits';
+
 import {formatPlace} from './profile';
 import {route} from './route';
 import {storeSchedule} from './store-hours';
@@ -78,14 +78,6 @@ export const checkAvailability = route({
   path: '/stores/availability',
   summary: 'What each store lacks of some lines, and its ready-by time',
   access: 'user',
-  body: z.object({
-    lines: z
-      .array(wantedLine)
-      .max(MAX_CART_LINES)
-      .refine(
-        lines => new Set(lines.map(line => line.sku)).size === lines.length,
-        'List each SKU once.',
-      ),
-  }),
+  body: z.object({lines: distinctLines(wantedLine)}),
   reply: pageOf(storeAvailability).extend({checkedAt: timestamp}),
 });

@@ -2,6 +2,7 @@ import type {AddressInfo} from 'node:net';
 import {createTransport} from 'nodemailer';
 import {SECOND} from '@supply/contract/time';
 import {ENDPOINTS, JOBS} from './areas';
+import {searchIndexJob} from './catalog/search/job';
 import {addRoutes, createApp} from './http/app';
 import type {Context} from './platform/context';
 import {openDatabase} from './platform/database/open';
@@ -69,5 +70,6 @@ export async function startService(settings: Settings, options: ServiceOptions =
   }
   url = urlOf(settings.host, (app.server.address() as AddressInfo).port);
   running = startJobs(ctx, jobs);
+  running.wake(searchIndexJob.name);
   return {ctx, url, stop};
 }

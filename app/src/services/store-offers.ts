@@ -22,10 +22,10 @@ export function useStoreOffers(lines: readonly WantedLine[], origin: Point | und
     }
     const {items, checkedAt} = availability.data;
     const byStore = new Map(items.map(item => [item.storeId, item]));
-    return nearestFirst(stores.data, origin).flatMap(store => {
+    return nearestFirst(stores.data, origin).flatMap(({place: store, miles}) => {
       const item = byStore.get(store.id);
       const hasEverything = !!item?.readyBy && item.lacks.every(units => units === 0);
-      return item ? {...store, ...item, checkedAt, hasEverything} : [];
+      return item ? {...store, ...item, miles, checkedAt, hasEverything} : [];
     });
   }, [stores.data, availability.data, origin]);
   return {

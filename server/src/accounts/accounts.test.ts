@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {afterEach, describe, expect, test} from 'vitest';
 import {orderStatus, PLACED_STATUSES} from '@supply/contract/order-states';
@@ -5,6 +6,7 @@ import {DAY, HOUR} from '@supply/contract/time';
 import {placeOrder, uniqueName} from '../../../testing/client';
 import {serverForFile} from '../../../testing/server-for-file';
 import {inTransaction} from '../platform/transaction';
+import {DEPTH} from './spend/leaders';
 import {spendRollUpJob} from './spend/roll-up';
 
 const server = await serverForFile();
@@ -194,6 +196,60 @@ describe('spend', () => {
     await fc.assert(property, {seed: 4, numRuns: 12, endOnFailure: true});
   });
 
+  test('top items equal a plain ranking when months hold more products than their leaders', async () => {
+    const skus = Array.from({length: 4 * DEPTH}, (_unused, n) => `RANKED-${100 + n}`);
+    const product = {name: 'Item', brand: 'Testmark', category: 'Paper', price: 1, stock: 1};
+    await server.load(
+      'products',
+      skus.map(sku => ({sku, ...product})),
+    );
+    const orderOf = (month, prices) => ({
+      by: 'buyer',
+      at: Date.UTC(2024, 9 + month, 10),
+      firstStatus: 'submitted',
+      taxCents: 0,
+      lines: prices.map(([n, unitPriceCents]) => ({
+        sku: skus[n],
+        category: 'Paper',
+        qty: 1,
+        unitPriceCents,
+        listPriceCents: 0,
+      })),
+    });
+    const oneOffs = month => Array.from({length: DEPTH}, (_unused, n) => [DEPTH * month + n, 100]);
+    const steady = skus.length - 1;
+    const favourites = Array.from({length: 10}, (_unused, n) => [steady - 1 - n, 1000 + n]);
+    const team = await newTeam();
+    const orders = [];
+    async function addAndCheck(added, {isRolledUp, first}) {
+      for (const order of added) {
+        orders.push(order);
+        await insertOrder(team, order);
+      }
+      await (isRolledUp && rollUp());
+      const lines = orders.flatMap(order => order.lines);
+      const plain = [...sumsBy(lines, line => line.sku, lineTotal)]
+        .sort(([skuA, a], [skuB, b]) => b - a || (skuA < skuB ? -1 : 1))
+        .slice(0, 10);
+      expect(plain[0][0]).toBe(skus[first]);
+      for (const key of ['buyer', 'approver', 'admin']) {
+        const {items} = await team[key].get('/account/spend/top-items?period=last12');
+        expect(items.map(item => [item.product.sku, item.totalCents])).toEqual(plain);
+      }
+    }
+    const months = [0, 1, 2];
+    // The steady product leads no month, yet costs most.
+    await addAndCheck(
+      months.map(month => orderOf(month, [...oneOffs(month), [steady, 99]])),
+      {isRolledUp: true, first: steady},
+    );
+    await addAndCheck(
+      months.map(month => orderOf(month, favourites)),
+      {isRolledUp: true, first: steady - 10},
+    );
+    await addAndCheck([orderOf(1, [[steady, 2800]])], {isRolledUp: false, first: steady});
+  });
+
   test('follows an order through approval and cancellation', async () => {
     const {buyer, approver} = await newTeam();
     const figures = async () => {
@@ -296,6 +352,72 @@ describe('billing', () => {
       {number: 'OVERPAID', status: 'paid', leftCents: 0},
     ]);
     expect((await placeOrder(team.buyer, {'PEN-1': 1})).status).toBe('submitted');
+  });
+
+  test('what is not invoiced stays exact through any mix of orders, invoices and roll-ups', async () => {
+    const step = fc.tuple(
+      fc.constantFrom('order', 'order', 'cancel', 'invoice', 'invoice', 'withdraw', 'rollUp'),
+      fc.nat(5),
+      fc.constantFrom('A', 'B', 'C'),
+    );
+    const property = fc.asyncProperty(
+      fc.array(step, {minLength: 20, maxLength: 20}),
+      async steps => {
+        const team = await newTeam({card_on_file: 'Visa 4242'});
+        const orders = [];
+        const invoiced = new Map();
+        for (const [action, n, invoice] of steps) {
+          const order = orders[n % orders.length];
+          if (action === 'order') {
+            orders.push(
+              await placeOrder(team.admin, {[sku]: n + 1}, {payment: n ? 'account' : 'card'}),
+            );
+          } else if (action === 'cancel' && order?.status === 'submitted') {
+            Object.assign(order, await team.admin.post(`/orders/${order.id}/cancel`));
+          } else if (action === 'invoice') {
+            await bill(team, [[invoice, '2025-04-01', '1', '0', order?.number]]);
+            invoiced.set(invoice, order);
+          } else if (action === 'withdraw' && invoiced.delete(invoice)) {
+            await server.load('invoices', [
+              {account_number: team.accountNumber, invoice_number: invoice, remove: 'yes'},
+            ]);
+          } else {
+            await rollUp();
+          }
+          const owed = orders
+            .filter(each => each.status === 'submitted' && each.payment === 'account')
+            .filter(each => ![...invoiced.values()].includes(each));
+          expect((await team.admin.get('/account/balance')).uninvoicedCents).toBe(
+            owed.reduce((total, each) => total + each.totalCents, 0),
+          );
+        }
+      },
+    );
+    const sku = await server.newProduct({stock: '10000'});
+    await fc.assert(property, {seed: 9, numRuns: 8, endOnFailure: true});
+  });
+
+  test('an order that is rolled up before its invoice commits is not left uninvoiced', async () => {
+    const team = await newTeam();
+    const {number} = await placeOrder(team.admin, {'PEN-1': 1});
+    const invoice = {
+      number: 'A',
+      issued: '2025-01-01',
+      due: '2025-04-01',
+      amountCents: 1,
+      paidCents: 0,
+    };
+    let rollingUp;
+    await inTransaction(server.ctx, async tx => {
+      await tx.db
+        .insertInto('invoices')
+        .values({...invoice, companyId: team.accountNumber, orderNumber: number})
+        .execute();
+      rollingUp = rollUp();
+      await sleep(100);
+    });
+    await rollingUp;
+    expect(await team.admin.get('/account/balance')).toMatchObject({uninvoicedCents: 0});
   });
 
   test('unpaid invoices page from the earliest due', async () => {

@@ -9,15 +9,18 @@ import type {Context} from '../platform/context';
 import {readCursor, toPage} from '../platform/paging';
 import {todayOf} from './calendar';
 
+/** Indexed, so that years of paid invoices are not read to reach the rest. Test it with `is`, not `=`. */
+const isPaid = sql<boolean>`(paid_cents >= amount_cents)`;
+
 /** An invoice is overdue from the day after it is due. Overpaying one lowers no other. */
 const invoicesOf = (ctx: Context, caller: Caller) =>
   ctx.db
     .selectFrom('invoices')
     .where('companyId', '=', caller.companyId)
-    .selectAll()
+    .select(['number', 'issued', 'due', 'amountCents', 'paidCents', 'orderNumber'])
     .select([
       sql<number>`greatest(amount_cents - paid_cents, 0)`.as('leftCents'),
-      sql<InvoiceStatus>`case when paid_cents >= amount_cents then 'paid'
+      sql<InvoiceStatus>`case when ${isPaid} then 'paid'
         when due < ${todayOf(ctx, caller)}::date then 'overdue' else 'open' end`.as('status'),
     ])
     .as('billed');
@@ -35,13 +38,12 @@ export async function loadBalance(ctx: Context, caller: Caller): Promise<Balance
       sql<number | null>`(select credit_limit_cents from companies where id = ${companyId})`.as(
         'creditLimitCents',
       ),
-      sql<number>`(
-        select coalesce(sum(total_cents), 0) from orders
-        where company_id = ${companyId} and payment = 'account' and counts_as_spend(orders.status)
-          and not exists (
-            select from invoices where company_id = ${companyId} and order_number = orders.number)
-      )`.as('uninvoicedCents'),
+      sql<number>`uninvoiced_waiting(${companyId})
+        + coalesce((select total_cents from uninvoiced_sums where company_id = ${companyId}), 0)`.as(
+        'uninvoicedCents',
+      ),
     ])
+    .where(sql<boolean>`${isPaid} is false`)
     .executeTakeFirstOrThrow();
   const {creditLimitCents, openBalanceCents, uninvoicedCents} = sums;
   return {
@@ -58,11 +60,13 @@ export async function findInvoices(
   caller: Caller,
   {status, cursor, limit}: ParsedInput<typeof listInvoices>['query'],
 ) {
-  const direction = status && !status.includes('paid') ? 'asc' : 'desc';
+  const paidStates = new Set(status?.map(each => each === 'paid'));
+  const direction = status && !paidStates.has(true) ? 'asc' : 'desc';
   const after = readCursor(position, cursor);
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
   const conditions = [
     status && sql<boolean>`billed.status = any(${status})`,
+    paidStates.size === 1 && sql<boolean>`${isPaid} is ${sql.lit(paidStates.has(true))}`,
     after && sql<boolean>`(due, billed.number) ${beyond} (${after[0]}::date, ${after[1]})`,
   ].filter(condition => !!condition);
   const rows = await ctx.db

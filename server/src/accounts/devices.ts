@@ -1,23 +1,19 @@
 import {sql} from 'kysely';
 import {z} from 'zod';
-import type {listDevices} from '@supply/contract/devices';
+
 import {id, moment} from '@supply/contract/fields';
-import type {ParsedInput} from '@supply/contract/route';
+
 import {shifted} from '@supply/contract/time';
 import {SESSION_IDLE_MS} from '../auth/sessions';
 import type {Caller} from '../platform/caller';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 import {found} from '../platform/errors';
-import {readCursor, toPage} from '../platform/paging';
+import {type Paging, readCursor, toPage} from '../platform/paging';
 
 const position = z.tuple([moment, id]);
 
-export async function findDevices(
-  {db, now}: Context,
-  caller: Caller,
-  {cursor, limit}: ParsedInput<typeof listDevices>['query'],
-) {
+export async function findDevices({db, now}: Context, caller: Caller, {cursor, limit}: Paging) {
   const after = readCursor(position, cursor);
   const live = db
     .selectFrom('sessions')

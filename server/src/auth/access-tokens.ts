@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {jwtVerify, SignJWT} from 'jose';
+import {LRUCache} from 'lru-cache';
 import {MINUTE, SECOND, shifted} from '@supply/contract/time';
 import type {Context} from '../platform/context';
 import {unauthorized} from '../platform/errors';
@@ -16,19 +17,17 @@ export const signAccessToken = ({signingKey, now}: Context, userId: string, sess
     .setExpirationTime(shifted(now(), LIFETIME_MS))
     .sign(signingKey);
 
-const MAX_REMEMBERED = 10_000;
-
 /** Checking a signature costs more than the rest of a simple request, and its outcome never changes. */
-const verified = new Map<string, {signingKey: Buffer; sid: string; exp: number}>();
+const verified = new LRUCache<string, {signingKey: Buffer; sid: string; exp: number}>({
+  max: 10_000,
+});
 
 async function verify({signingKey, now}: Context, token: string) {
   const {payload} = await jwtVerify<{sid: string; exp: number}>(token, signingKey, {
     algorithms: ['HS256'],
     currentDate: now(),
   }).catch(() => Promise.reject(unauthorized()));
-  if (verified.size >= MAX_REMEMBERED) {
-    verified.clear();
-  }
+
   verified.set(token, {signingKey, sid: payload.sid, exp: payload.exp});
   return payload.sid;
 }

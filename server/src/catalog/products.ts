@@ -48,6 +48,21 @@ export const productsBySku = compiled(
     ),
 );
 
+/** Each item beside its product's row, in the items' order. One that has no product is left out. */
+export async function productsAmong<Item extends {sku: string}>(
+  db: Db,
+  companyId: string,
+  items: Item[],
+) {
+  const skus = items.map(item => item.sku);
+  const rows = await productsBySku(db, {companyId, locationId: WAREHOUSE, skus});
+  const bySku = new Map(rows.map(row => [row.sku, row]));
+  return items.flatMap(item => {
+    const row = bySku.get(item.sku);
+    return row ? [[row, item] as const] : [];
+  });
+}
+
 export const toProduct = (row: ProductRow): Product => ({
   sku: row.sku,
   upc: row.barcodes[0] ?? null,

@@ -26,7 +26,7 @@ declare module '../platform/database/db' {
     };
     productBarcodes: {gtin: string; sku: string};
     contractPrices: {companyId: string; sku: string; priceCents: number};
-    /** What each company has bought. Triggers write this table and the next. */
+    /** What each company has bought. Triggers write it. */
     purchases: {companyId: string; sku: string; position: Generated<number>};
     taxRates: {region: string; ratePpm: number};
   }

@@ -1,6 +1,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import type {DateOrder, ImportKind, ImportProgress, ImportSummary} from '@supply/contract/imports';
+import {searchIndexJob} from '../catalog/search/job';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 import {tidyEmbedded} from '../platform/database/upkeep';
@@ -96,5 +97,6 @@ export async function runImport(
       ctx.log.warn({err}, 'Statistics were not refreshed after an import'),
     );
   }
+  ctx.wake(searchIndexJob.name);
   return summary;
 }

@@ -1,6 +1,7 @@
-import {createHash} from 'node:crypto';
+import {LRUCache} from 'lru-cache';
 import type {Sharp} from 'sharp';
 import type {PictureSize} from '@supply/contract/media';
+import {tagged} from '../platform/etags';
 
 export interface Picture {
   /** Changes whenever the picture does. */
@@ -14,24 +15,19 @@ const SIDES: Record<PictureSize, number> = {list: 240, detail: 720};
 /** Entries, each of tens of kilobytes. */
 const CACHE_LIMITS: Record<PictureSize, number> = {list: 4000, detail: 300};
 
-async function encode(picture: Picture, size: PictureSize) {
-  const bytes = await picture.open(SIDES[size]).webp({quality: 85, effort: 2}).toBuffer();
-  return {bytes, etag: `"${createHash('sha256').update(bytes).digest('base64url')}"`};
-}
+const encode = async (picture: Picture, size: PictureSize) =>
+  tagged(await picture.open(SIDES[size]).webp({quality: 85, effort: 2}).toBuffer());
 
-type Cache = Map<string, ReturnType<typeof encode>>;
-const caches: Record<PictureSize, Cache> = {list: new Map(), detail: new Map()};
+const cacheOf = (size: PictureSize) =>
+  new LRUCache<string, ReturnType<typeof tagged>, Picture>({
+    max: CACHE_LIMITS[size],
+    fetchMethod: (_key, _stale, {context: picture}) => encode(picture, size),
+    // A rendering that is pushed out before it ends still has a request waiting for it.
+    ignoreFetchAbort: true,
+  });
 
-/** Simultaneous requests share one rendering, and the least recently used is forgotten first. */
-export function render(picture: Picture, size: PictureSize) {
-  const cache = caches[size];
-  const rendering = cache.get(picture.key) ?? encode(picture, size);
-  cache.delete(picture.key);
-  cache.set(picture.key, rendering);
-  const [oldest = ''] = cache.keys();
-  if (cache.size > CACHE_LIMITS[size]) {
-    cache.delete(oldest);
-  }
-  rendering.catch(() => cache.delete(picture.key));
-  return rendering;
-}
+const caches = {list: cacheOf('list'), detail: cacheOf('detail')};
+
+/** Simultaneous requests share one rendering. */
+export const render = (picture: Picture, size: PictureSize) =>
+  caches[size].forceFetch(picture.key, {context: picture});

@@ -1,10 +1,12 @@
 import {getPicture} from '@supply/contract/media';
 import {endpoint} from '../platform/endpoint';
 import {found, notFound} from '../platform/errors';
+import {sendTagged} from '../platform/etags';
 import {findDrawing} from './drawings';
 import {findFile} from './files';
 import {render} from './picture';
 
+const CACHING = 'public, max-age=86400, stale-while-revalidate=604800';
 const DRAWING_PATH = /^drawings\/([^/]+)(?:\/([^/]+))?$/;
 
 async function findPicture(path: string, dataDir?: string) {
@@ -16,15 +18,12 @@ async function findPicture(path: string, dataDir?: string) {
 }
 
 export const mediaRoutes = [
-  endpoint(getPicture, async ({ctx, params: {'*': path}, query, request, reply}) => {
+  endpoint(getPicture, async ({ctx, params: {'*': path}, query, reply}) => {
     const picture = found(await findPicture(path, ctx.settings.dataDir), 'Picture');
-    const {bytes, etag} = await render(picture, query.size).catch((err: unknown) => {
+    const rendered = await render(picture, query.size).catch((err: unknown) => {
       ctx.log.warn({err, path}, 'Unreadable picture');
       throw notFound('Picture');
     });
-    reply.headers({etag, 'cache-control': 'public, max-age=86400, stale-while-revalidate=604800'});
-    return request.headers['if-none-match']?.includes(etag)
-      ? reply.status(304).send()
-      : reply.type('image/webp').send(bytes);
+    return sendTagged(reply, rendered, {type: 'image/webp', caching: CACHING});
   }),
 ];

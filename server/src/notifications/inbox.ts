@@ -1,13 +1,9 @@
 import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Db} from '../platform/database/db';
-import {readCursor, toPage} from '../platform/paging';
+import {type Paging, readCursor, toPage} from '../platform/paging';
 
-export async function loadInbox(
-  db: Db,
-  userId: string,
-  {cursor, limit}: {cursor?: string; limit: number},
-) {
+export async function loadInbox(db: Db, userId: string, {cursor, limit}: Paging) {
   const before = readCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER;
   const mine = db.selectFrom('notifications').where('notifications.userId', '=', userId);
   const rows = await mine

@@ -10,14 +10,9 @@ import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/db';
 import {JsonText} from '../platform/endpoint';
 import {found} from '../platform/errors';
-import {readCursor, toPage} from '../platform/paging';
+import {type Paging, readCursor, toPage} from '../platform/paging';
 import {orderFor} from './order-view';
 import {visibleTo} from './visibility';
-
-interface Paging {
-  cursor?: string;
-  limit: number;
-}
 
 const position = z.tuple([moment, text(40)]);
 

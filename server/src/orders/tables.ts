@@ -3,7 +3,7 @@ import type {Fulfillment} from '@supply/contract/cart';
 import type {OrderStatus} from '@supply/contract/order-states';
 import type {Collector, OrderLine, Payment, StatusChange} from '@supply/contract/orders';
 import type {Place} from '@supply/contract/profile';
-import type {Shipment} from '@supply/contract/shipments';
+
 import type {Json} from '../platform/database/db';
 
 interface OrdersTable {
@@ -48,12 +48,5 @@ declare module '../platform/database/db' {
     orderLines: OrderLine & {orderId: string; position: number; companyId: string};
     /** Which reminders an order has had, so that each goes out once. */
     orderReminders: {orderId: string; kind: string};
-    shipments: {
-      id: Generated<string>;
-      orderId: string;
-      carrier: string;
-      trackingNumber: string;
-      events: Json<Shipment['events']>;
-    };
   }
 }

@@ -31,7 +31,7 @@ export interface Endpoint {
 /** Pairs a route of the contract with its handler, which gets checked input and a checked caller. */
 export const endpoint = <R extends Route>(
   route: R,
-  handle: (call: Call<R>) => Promise<RouteReply<R> | JsonText>,
+  handle: (call: Call<R>) => Promise<RouteReply<R> | JsonText | FastifyReply>,
 ): Endpoint => ({route, handle});
 
 export const DONE = {ok: true} as const;

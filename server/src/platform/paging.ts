@@ -1,8 +1,13 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {Page} from '@supply/contract/fields';
 import {invalid} from './errors';
 
-export const writeCursor = (position: unknown) =>
+export interface Paging {
+  cursor?: string;
+  limit: number;
+}
+
+const writeCursor = (position: unknown) =>
   Buffer.from(JSON.stringify(position)).toString('base64url');
 
 export function readCursor<Schema extends z.ZodType>(schema: Schema, cursor: string | undefined) {
@@ -24,4 +29,10 @@ export function toPage<Row>(
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   return {items, nextCursor: last === undefined ? null : writeCursor(positionOf(last))};
+}
+
+/** A page of a list that is already in memory. */
+export function pageAt<Item>(all: Item[], {cursor, limit}: Paging) {
+  const start = readCursor(z.int().min(0), cursor) ?? 0;
+  return toPage(all.slice(start, start + limit + 1), limit, () => start + limit);
 }

@@ -1,8 +1,10 @@
 import {normalizeCode, toGtin} from '@supply/contract/codes';
-import type {FoundCartridge, Printer} from '@supply/contract/printers';
-import {productRows, toProduct} from '../catalog/products';
-import type {Db} from '../platform/database/db';
+import type {FoundCartridge} from '@supply/contract/printers';
+import {productsAmong, toProduct} from '../catalog/products';
+import {hasDigit} from '../catalog/search/words';
 import {keptCopy} from '../platform/copies/versions';
+import type {Db} from '../platform/database/db';
+import {lookupOf} from './lookup';
 import {modelIndex} from './model-index';
 import {withoutFiller} from './model-words';
 import {isOriginalFor} from './supply-facts';
@@ -14,7 +16,8 @@ const MAX_PIECES = 5;
 const PRINTERS_IN_NAME = /\b(compatible with|for use|for|fits)\b.*/i;
 const QUANTITIES = /\b[\d,.]+[\s-]*(pc\(s\)|pcs|ml|pages?|pack|pk|per|colou?rs|k)(?!\w)/gi;
 
-const hasDigit = (piece: string) => /\d/.test(piece);
+/** What a code has in common with those that add letters to it. */
+const stemOf = (code: string) => code.replace(/(?<=\d)\D+$/, '');
 
 /** Boxes go by the number in the name ("HP 26A") more than by the part number (CF226A). */
 function codesInName(name: string) {
@@ -28,14 +31,7 @@ function codesInName(name: string) {
 }
 
 const cartridgeIndex = keptCopy('catalog', async db => {
-  const printersBySku = new Map<string, Printer[]>();
-  for (const printer of (await modelIndex(db)).printers) {
-    for (const sku of printer.compatibleSkus) {
-      const printers = printersBySku.get(sku) ?? [];
-      printers.push(printer);
-      printersBySku.set(sku, printers);
-    }
-  }
+  const {bySku} = await modelIndex(db);
   const rows = await db
     .selectFrom('products')
     .select(['sku', 'name', 'brand', 'partNumber', 'barcodes', 'color', 'original', 'discontinued'])
@@ -47,8 +43,8 @@ const cartridgeIndex = keptCopy('catalog', async db => {
     )
     .orderBy('sku')
     .execute();
-  return rows.map(row => {
-    const printers = printersBySku.get(row.sku) ?? [];
+  const entries = rows.map(row => {
+    const printers = bySku([row.sku]).map(entry => entry.printer);
     const codes = [row.partNumber ?? '', ...codesInName(row.name)].map(normalizeCode);
     return {
       sku: row.sku,
@@ -61,6 +57,7 @@ const cartridgeIndex = keptCopy('catalog', async db => {
       text: normalizeCode(`${row.brand} ${row.name} ${row.color ?? ''}`),
     };
   });
+  return lookupOf(entries, ({ids, codes}) => [...ids, ...codes.map(stemOf)]);
 });
 
 /** Each way to read what was typed as a number among other words: "brother | tn 760 | black". */
@@ -88,7 +85,8 @@ const addsLetters = (code: string, typed: string) =>
 export async function searchCartridges(db: Db, typed: string) {
   const id = toGtin(typed) ?? normalizeCode(typed);
   const readings = readingsOf(typed);
-  const matches = (await cartridgeIndex(db)).flatMap(entry => {
+  const candidates = (await cartridgeIndex(db))([id, ...readings.map(({code}) => stemOf(code))]);
+  const matches = candidates.flatMap(entry => {
     const isRead = (agrees: (code: string, typed: string) => boolean) =>
       readings.some(
         ({code, words}) =>
@@ -112,17 +110,10 @@ export async function priceCartridges(
   companyId: string,
   matches: Awaited<ReturnType<typeof searchCartridges>>,
 ): Promise<FoundCartridge[]> {
-  const rows = await productRows(db, companyId)
-    .where(eb => eb('products.sku', '=', eb.fn.any(eb.val(matches.map(({sku}) => sku)))))
-    .execute();
-  return matches.flatMap(({sku, isOriginal, printers}) =>
-    rows
-      .filter(row => row.sku === sku)
-      .map(row => ({
-        product: toProduct(row),
-        isOriginal,
-        printers: printers.slice(0, PRINTERS_NAMED),
-        printerCount: printers.length,
-      })),
-  );
+  return (await productsAmong(db, companyId, matches)).map(([row, {isOriginal, printers}]) => ({
+    product: toProduct(row),
+    isOriginal,
+    printers: printers.slice(0, PRINTERS_NAMED),
+    printerCount: printers.length,
+  }));
 }

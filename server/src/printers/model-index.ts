@@ -28,5 +28,5 @@ export const modelIndex = keptCopy('catalog', async db => {
     .groupBy('id')
     .execute();
   printers.sort((a, b) => natural(a.brand, b.brand) || natural(a.model, b.model));
-  return {printers, brands: countBrands(printers), ...indexModels(printers)};
+  return {brands: countBrands(printers), ...indexModels(printers)};
 });

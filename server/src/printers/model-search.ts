@@ -6,6 +6,7 @@ import {
   type Printer,
   type PrinterFilters,
 } from '@supply/contract/printers';
+import {lookupOf} from './lookup';
 import {
   isDescription,
   isNumber,
@@ -47,7 +48,18 @@ export function indexModels(printers: Printer[]) {
     .flatMap(({tokens}) => tokens.slice(0, Math.max(tokens.findLastIndex(isNumber), 0)))
     .filter(token => !isNumber(token) && token.length >= MIN_PART_LENGTH);
   const words = [...new Set([...brandWords, ...seriesWords])].sort((a, b) => b.length - a.length);
-  return {entries, brandWords, words};
+  return {
+    entries,
+    brandWords,
+    words,
+    byName: lookupOf(entries, ({tokens, key, keyWithBrand}) => [
+      ...tokens.filter(isNumber),
+      key,
+      keyWithBrand,
+    ]),
+    byBrand: lookupOf(entries, entry => [entry.brandKey]),
+    bySku: lookupOf(entries, entry => entry.printer.compatibleSkus),
+  };
 }
 type Index = ReturnType<typeof indexModels>;
 
@@ -140,16 +152,24 @@ function fitOf(entry: Entry, query: Query): Fit | undefined {
   return isUnfinished ? PARTIAL : undefined;
 }
 
+/** Every model that could fit, from the narrowest look-up that applies. */
+function candidatesFor(index: Index, {number, keys}: Query, brandKey: string, sku?: string) {
+  if (sku) {
+    return index.bySku([sku]);
+  }
+  if (number) {
+    return index.byName(keys, number);
+  }
+  return brandKey ? index.byBrand([brandKey]) : index.entries;
+}
+
 /** The best match first. A brand's near models are left out when it has an exact one. */
 export function searchModels(index: Index, {q = '', brand = '', sku}: PrinterFilters) {
   const query = readQuery(q, index);
   const brandKey = normalizeCode(brand);
   const fits: (Fit & {entry: Entry; rank: number})[] = [];
-  for (const entry of index.entries) {
-    const isWanted =
-      (!brand || entry.brandKey === brandKey) &&
-      (!sku || entry.printer.compatibleSkus.includes(sku));
-    const fit = isWanted && fitOf(entry, query);
+  for (const entry of candidatesFor(index, query, brandKey, sku)) {
+    const fit = (!brand || entry.brandKey === brandKey) && fitOf(entry, query);
     if (fit) {
       const {match, distance} = fit;
       fits.push({match, distance, entry, rank: modelMatch.options.indexOf(match)});

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {
   getPrinter,
   listCartridges,
@@ -13,18 +12,13 @@ import {
 } from '@supply/contract/saved-printers';
 import {DONE, endpoint} from '../platform/endpoint';
 import {found} from '../platform/errors';
-import {readCursor, toPage} from '../platform/paging';
+import {pageAt} from '../platform/paging';
 import {priceCartridges, searchCartridges} from './cartridge-search';
 import {listSaved} from './list-saved';
 import {modelIndex} from './model-index';
 import {searchModels, toFoundPrinter} from './model-search';
 import {loadPrinters} from './printer-details';
 import {changePrinter, removePrinter, savePrinter} from './saved-printers';
-
-function pageAt<Item>(all: Item[], {cursor, limit}: {cursor?: string; limit: number}) {
-  const start = readCursor(z.int().min(0), cursor) ?? 0;
-  return toPage(all.slice(start, start + limit + 1), limit, () => start + limit);
-}
 
 export const printerRoutes = [
   endpoint(listPrinters, async ({ctx, query}) => {

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {WantedLine} from '@supply/contract/checkout';
 import {readyBy} from '@supply/contract/pickup-promise';
+import type {StoreAvailability} from '@supply/contract/stores';
 import type {Context} from '../platform/context';
 import {keptCopy} from '../platform/copies/versions';
 import type {Db} from '../platform/database/db';
@@ -27,14 +28,16 @@ export async function stockAt({db, now}: Context, storeId: string, skus: string[
 }
 
 /** A chain's stores share few schedules, so the promise is worked out once for each. */
-const storesBySchedule = keptCopy('stores', db =>
-  db
+const storesBySchedule = keptCopy('stores', async db => {
+  const schedules = await db
     .selectFrom('stores')
     .where('retired', '=', false)
     .groupBy(['timeZone', 'week', 'closedDates'])
     .select(['timeZone', 'week', 'closedDates', sql<string[]>`json_agg(id)`.as('ids')])
-    .execute(),
-);
+    .execute();
+  const ids = schedules.flatMap(schedule => schedule.ids);
+  return {schedules, placeOf: new Map(ids.map((id, place) => [id, place]))};
+});
 
 /** Imports refuse control characters in ids. */
 const ID_SEPARATOR = '\x1f';
@@ -62,27 +65,36 @@ async function holdersOf(db: Db, lines: WantedLine[]) {
   return rows;
 }
 
+/** Every store's entry as if it had nothing, and a way to say what it really lacks. */
+async function emptyShelves(db: Db, lines: WantedLine[], checkedAt: Date) {
+  const {schedules, placeOf} = await storesBySchedule(db);
+  const everything = lines.map(line => line.qty);
+  const items: StoreAvailability[] = [];
+  for (const schedule of schedules) {
+    const promise = readyBy(schedule, checkedAt)?.toISOString() ?? null;
+    for (const storeId of schedule.ids) {
+      items.push({storeId, readyBy: promise, lacks: everything.slice()});
+    }
+  }
+  function setLack(storeId: string, line: number, units: number) {
+    const place = placeOf.get(storeId);
+    // Retired stores hold stock too, but have no entry.
+    if (place !== undefined) {
+      items[place]!.lacks[line] = units;
+    }
+  }
+  return {items, setLack};
+}
+
 export async function availabilityOf({db, now}: Context, lines: WantedLine[]) {
   const checkedAt = now();
-  const [schedules, holders] = await Promise.all([storesBySchedule(db), holdersOf(db, lines)]);
-  const items = schedules.flatMap(schedule => {
-    const promise = readyBy(schedule, checkedAt)?.toISOString() ?? null;
-    return schedule.ids.map(storeId => ({
-      storeId,
-      readyBy: promise,
-      lacks: lines.map(line => line.qty),
-    }));
-  });
-  const lacksAt = new Map(items.map(item => [item.storeId, item.lacks]));
-  // Retired stores hold stock too, but have no entry.
-  const nowhere: number[] = [];
+  const [holders, {items, setLack}] = await Promise.all([
+    holdersOf(db, lines),
+    emptyShelves(db, lines, checkedAt),
+  ]);
   for (const {index, filled, partly} of holders) {
-    for (const id of filled?.split(ID_SEPARATOR) ?? []) {
-      (lacksAt.get(id) ?? nowhere)[index] = 0;
-    }
-    for (const [id, units] of partly ?? []) {
-      (lacksAt.get(id) ?? nowhere)[index] = units;
-    }
+    filled?.split(ID_SEPARATOR).forEach(storeId => setLack(storeId, index, 0));
+    partly?.forEach(([storeId, units]) => setLack(storeId, index, units));
   }
   return {items, nextCursor: null, checkedAt: checkedAt.toISOString()};
 }

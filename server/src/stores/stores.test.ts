@@ -31,6 +31,11 @@ test('without a postal code, every store comes in one cacheable reply', async ()
   expect(idsOf(body).sort()).toEqual(['S1', 'S2', sanJuan, toronto].sort());
   expect(body.nextCursor).toBeNull();
   expect(headers.get('cache-control')).toBe('private, max-age=300');
+  const askAgain = () =>
+    buyer.send('GET', '/stores', undefined, {'if-none-match': headers.get('etag')});
+  expect((await askAgain()).status).toBe(304);
+  await server.load('stores', [{store_id: toronto, name: 'Renamed'}]);
+  expect((await askAgain()).body.items).toContainEqual(expect.objectContaining({name: 'Renamed'}));
   expect(body.items.find(store => store.id === 'S2')).toMatchObject({
     name: 'Mall Test Store',
     lat: 44.8547,

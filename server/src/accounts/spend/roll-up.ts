@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {SECOND} from '@supply/contract/time';
-import type {Db} from '../../platform/database/db';
+import {type Db, transact} from '../../platform/database/db';
 import type {Job} from '../../platform/jobs';
 
 /** Stands in `spend_by_line.user_id` for the whole company, so that an admin reads fewer rows. */
@@ -19,6 +19,7 @@ export const countedLines = sql`lateral (
 
 /** One statement, so that a reader finds each change either waiting or in the sums. */
 async function foldBatch(db: Db) {
+  await sql`select pg_advisory_xact_lock_shared(hashtext('uninvoiced'))`.execute(db);
   // Rows are written in key order, so that two processes cannot deadlock.
   const {rows} = await sql<{folded: number}>`
     with claimed as (
@@ -46,17 +47,23 @@ async function foldBatch(db: Db) {
         qty = sums.qty + excluded.qty,
         total_cents = sums.total_cents + excluded.total_cents,
         list_cents = sums.list_cents + excluded.list_cents
+    ), uninvoiced as (
+      insert into uninvoiced_sums as sums
+      select company_id, sum(sign * total_cents) from claimed, lateral (
+        select total_cents from uninvoiced_orders where id = order_id offset 0) billed
+      group by 1 order by 1
+      on conflict (company_id) do update set total_cents = sums.total_cents + excluded.total_cents
     )
     select count(*) as folded from claimed`.execute(db);
   return rows[0]?.folded;
 }
 
-/** Moves waiting changes into the monthly sums. Figures are exact whether or not it has run. */
+/** Moves waiting changes into the kept sums. Figures are exact whether or not it has run. */
 export const spendRollUpJob: Job = {
   name: 'spend-roll-up',
   everyMs: 5 * SECOND,
   async run({db}) {
-    while ((await foldBatch(db)) === BATCH) {
+    while ((await transact(db, foldBatch)) === BATCH) {
       // The embedded database answers without yielding, which would keep requests waiting.
       await setImmediate();
     }

@@ -62,3 +62,10 @@ export function splitSpans(spans: Span[], now: Date) {
     edges: relationOf(parts.flatMap(part => part.edges)),
   };
 }
+
+/** The spans as one, for figures that are not told apart by month. */
+export const splitWholeRange = (spans: Span[], now: Date) =>
+  splitSpans(
+    spans.slice(0, 1).map(first => ({...first, end: (spans.at(-1) ?? first).end})),
+    now,
+  );

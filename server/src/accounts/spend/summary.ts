@@ -30,8 +30,9 @@ export async function summarizeSpend(ctx: Context, caller: Caller, query: SpendQ
       ${asArray(sql`
         select name, total_cents as "totalCents" from by_category order by 2 desc, 1`)} as categories,
       (select json_build_object('totalCents', coalesce(sum(total_cents), 0), 'orderCount', count(*))
-        from orders where status = 'pending_approval'
-          and ${visibleTo(caller)} and ${orderedWithin(caller, range)}) as pending
+        from (select created_at, total_cents from orders
+          where status = 'pending_approval' and ${visibleTo(caller)} offset 0) orders
+        where ${orderedWithin(caller, range)}) as pending
     from (
       select coalesce(sum(total_cents), 0) as total_cents, coalesce(sum(order_count), 0) as order_count
       from by_order

@@ -2,9 +2,10 @@ import {sql} from 'kysely';
 import {visibleTo} from '../../orders/visibility';
 import type {Caller} from '../../platform/caller';
 import {countedLines, EVERYONE} from './roll-up';
-import {type Span, splitSpans} from './spans';
+import {type Span, splitSpans, splitWholeRange} from './spans';
 
 type Split = ReturnType<typeof splitSpans>;
+type Grouping = 'category' | 'sku';
 
 const inSpan = (column: string) =>
   sql`${sql.ref(column)} >= span.start and ${sql.ref(column)} < span.end`;
@@ -13,7 +14,7 @@ const inSpan = (column: string) =>
  * The orders to add to the kept sums or take from them: those at the edges, and those not rolled up
  * yet. `offset 0` keeps each subquery an index lookup, whatever the table statistics say.
  */
-const countedOrders = (caller: Caller, {wholeMonths, edges}: Split) => sql`(
+export const countedOrders = (caller: Caller, {wholeMonths, edges}: Split) => sql`(
   select span.month, span.sign, placed.* from ${edges}, lateral (
     select id as order_id, company_id, user_id, cost_center, total_cents from orders
     where ${visibleTo(caller)} and ${inSpan('createdAt')} and counts_as_spend(status) offset 0) placed
@@ -38,20 +39,32 @@ export function orderSums(caller: Caller, spans: Span[], now: Date) {
     from ${countedOrders(caller, split)}`;
 }
 
+/** The `owner`s in `spend_by_line` whose sums add up to what the caller may see. */
+export const ownersFor = (caller: Caller) =>
+  caller.role === 'admin'
+    ? sql`(select ${EVERYONE}::uuid as owner) owners`
+    : sql`(
+      select user_id as owner from (select id as user_id, company_id from users) person
+      where ${visibleTo(caller, 'person')}) owners`;
+
+/** The rows of `spend_by_line` for one of `ownersFor`. */
+export const isOwners = ({companyId}: Caller, groupedBy: Grouping) =>
+  sql`company_id = ${companyId} and user_id = owner and grouped_by = ${groupedBy}`;
+
+/** A `kept_month` for each whole UTC month. */
+export const keptMonths = ({wholeMonths}: Split) => sql`(
+  select first_day at time zone 'UTC' as kept_month from ${wholeMonths}, generate_series(
+    start at time zone 'UTC', "end" at time zone 'UTC' - interval '1 day', '1 month') first_day) months`;
+
 /** SQL for `name, qty, total_cents, list_cents` of each category or SKU, over all the spans. */
-export function lineSums(caller: Caller, spans: Span[], now: Date, groupedBy: 'category' | 'sku') {
-  const wholeRange = spans.slice(0, 1).map(first => ({...first, end: (spans.at(-1) ?? first).end}));
-  const split = splitSpans(wholeRange, now);
-  const isVisible =
-    caller.role === 'admin'
-      ? sql`company_id = ${caller.companyId} and user_id = ${EVERYONE}`
-      : visibleTo(caller, 'sums');
+export function lineSums(caller: Caller, spans: Span[], now: Date, groupedBy: Grouping) {
+  const split = splitWholeRange(spans, now);
   return sql`
     select name, sum(qty) as qty, sum(total_cents) as total_cents, sum(list_cents) as list_cents
     from (
-      select kept.* from ${split.wholeMonths}, lateral (
-        select name, qty, total_cents, list_cents from spend_by_line sums
-        where ${isVisible} and grouped_by = ${groupedBy} and ${inSpan('sums.month')} offset 0) kept
+      select kept.* from ${keptMonths(split)}, ${ownersFor(caller)}, lateral (
+        select name, qty, total_cents, list_cents from spend_by_line
+        where ${isOwners(caller, groupedBy)} and month = kept_month offset 0) kept
       union all
       select ${sql.ref(groupedBy)}, qty, lines.total_cents, list_cents
       from ${countedOrders(caller, split)}, ${countedLines}

@@ -1,25 +1,26 @@
 import {sql} from 'kysely';
 import type {SpendQuery} from '@supply/contract/spend';
-import {productRows, toProduct} from '../../catalog/products';
+import {productsAmong, toProduct} from '../../catalog/products';
 import type {Caller} from '../../platform/caller';
 import type {Context} from '../../platform/context';
 import {rangeOf} from '../calendar';
-import {monthSpans} from './spans';
+import {type Ranked, rankFromLeaders} from './leaders';
+import {monthSpans, type Span} from './spans';
 import {lineSums} from './sums';
 
 const TOP_ITEMS = 10;
 
+async function rankAll({db, now}: Context, caller: Caller, spans: Span[]) {
+  const {rows} = await sql<Ranked>`
+    select name as sku, qty, total_cents from (${lineSums(caller, spans, now(), 'sku')}) sums
+    order by total_cents desc, name limit ${TOP_ITEMS}`.execute(db);
+  return rows;
+}
+
 export async function findTopItems(ctx: Context, caller: Caller, query: SpendQuery) {
   const spans = await monthSpans(ctx.db, caller, rangeOf(ctx, caller, query));
-  const top = sql<{name: string; qty: number; totalCents: number}>`(
-    ${lineSums(caller, spans, ctx.now(), 'sku')} order by total_cents desc, name limit ${TOP_ITEMS})`;
-  const rows = await productRows(ctx.db, caller.companyId)
-    .innerJoin(top.as('top'), 'top.name', 'products.sku')
-    .select(['top.qty', 'top.totalCents'])
-    .orderBy('top.totalCents', 'desc')
-    .orderBy('products.sku')
-    .execute();
-  return {
-    items: rows.map(row => ({product: toProduct(row), qty: row.qty, totalCents: row.totalCents})),
-  };
+  const top =
+    (await rankFromLeaders(ctx, caller, spans, TOP_ITEMS)) ?? (await rankAll(ctx, caller, spans));
+  const products = await productsAmong(ctx.db, caller.companyId, top);
+  return {items: products.map(([row, sums]) => ({...sums, product: toProduct(row)}))};
 }

@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import type {Db} from '../../platform/database/db';
 import {CodeTable} from './code-table';
@@ -6,8 +7,9 @@ import {Speller} from './speller';
 import {IN, mergeWordTags} from './tags';
 import {TermTableBuilder} from './term-table';
 
-/** Other requests are served between batches. */
 const BATCH_ROWS = 1000;
+/** Other requests are served between turns. */
+const ROWS_PER_TURN = 50;
 const DESCRIPTION_CHARS = 500;
 
 const isOriginal = sql<boolean>`coalesce(original, exists (
@@ -17,7 +19,10 @@ const isOriginal = sql<boolean>`coalesce(original, exists (
 async function* allProducts(db: Db) {
   for (let after: string | undefined = ''; after !== undefined;) {
     const rows = await productsAfter(db, after);
-    yield rows;
+    for (let start = 0; start < rows.length; start += ROWS_PER_TURN) {
+      yield rows.slice(start, start + ROWS_PER_TURN);
+      await nextTurn();
+    }
     after = rows.at(BATCH_ROWS - 1)?.sku;
   }
 }

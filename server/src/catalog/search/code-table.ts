@@ -22,6 +22,10 @@ export class CodeTable {
     this.open = new TermTableBuilder(Math.max, nextDoc);
   }
 
+  entries(how: 'exactly' | 'startingWith', code: string) {
+    return this.segments.map(segment => segment.entries(segment[how](code)));
+  }
+
   each(how: 'exactly' | 'startingWith', code: string, visit: (doc: number, tag: number) => void) {
     this.segments.forEach(segment => segment.each(segment[how](code), visit));
   }

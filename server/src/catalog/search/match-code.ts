@@ -1,3 +1,4 @@
+import {endOfChain} from '../replacements';
 import type {CatalogIndex} from './catalog-index';
 import {barcodeKey, codeKey} from './read-product';
 import type {Scores} from './scores';
@@ -10,19 +11,12 @@ const ORIGINAL_BONUS = 15;
 const START_OF_CODE = 0.3;
 const MIN_START = 3;
 
-/** The product on sale at the end of a chain of replacements. */
-function successorOf({discontinued, docOf}: CatalogIndex, doc: number) {
-  const seen = new Set<number>();
-  let current: number | undefined = doc;
-  while (current !== undefined && discontinued.has(current)) {
-    seen.add(current);
-    current = docOf.get(discontinued.get(current)?.replacedBy ?? '');
-    if (current !== undefined && seen.has(current)) {
-      return undefined;
-    }
-  }
-  return current;
-}
+const successorOf = ({discontinued, docOf}: CatalogIndex, start: number) =>
+  endOfChain(
+    start,
+    doc => discontinued.has(doc),
+    doc => docOf.get(discontinued.get(doc)?.replacedBy ?? ''),
+  );
 
 /** What to add to the scores of products of which the whole query is a code. */
 export function matchCode(index: CatalogIndex, query: string) {

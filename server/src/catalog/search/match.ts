@@ -37,13 +37,8 @@ function queryWords(query: string) {
 
 /** Scores the products that have every word. */
 function attempt(index: CatalogIndex, words: string[], corrected?: string[]) {
-  const tallied = tally(index, words.length, readingsOf(index, words, corrected));
-  const scores = score(
-    index,
-    tallied,
-    {wordsNeeded: words.length},
-    matchScores.reset(index.skus.length),
-  );
+  const tallied = tally(index, readingsOf(index, words, corrected));
+  const scores = score(index, tallied, {wordsNeeded: words.length}, matchScores);
   return {words, tallied, scores, count: scores.count};
 }
 
@@ -54,7 +49,9 @@ function respell(index: CatalogIndex, first: Attempt) {
   const {words, tallied} = first;
   let budget = MAX_CORRECTED_WORDS;
   const choices = words.map((word, at) =>
-    tallied.hits[at] === 0 && !formsOf(word).some(form => SYNONYM_WORDS.has(form)) && budget-- > 0
+    tallied.readings[at]?.length === 0 &&
+    !formsOf(word).some(form => SYNONYM_WORDS.has(form)) &&
+    budget-- > 0
       ? index.speller.suggest(word)
       : [],
   );
@@ -80,7 +77,7 @@ const numbersIn = (words: string[]) =>
 /** Lists the products that have the most words, if that is half or more. */
 function addPartial(index: CatalogIndex, {words, tallied, scores}: Attempt) {
   const required = numbersIn(words);
-  const wordsNeeded = tallied.matched.reduce(
+  const wordsNeeded = tallied.wordsOf.reduce(
     (most, matched) =>
       (matched & required) === required ? Math.max(most, countBits(matched)) : most,
     Math.ceil(words.length / 2),
@@ -94,7 +91,7 @@ function addSimilar(index: CatalogIndex, {words, tallied, scores, count}: Attemp
     return [];
   }
   const lacksOne = {wordsNeeded: words.length - 1, required: numbersIn(words)};
-  const near = score(index, tallied, lacksOne, similarScores.reset(index.skus.length));
+  const near = score(index, tallied, lacksOne, similarScores);
   return nextBest(near, SHORT_LIST - count).map(({doc, rank}) => {
     scores.add(doc, rank * SIMILAR_FACTOR);
     return doc;

@@ -19,16 +19,26 @@ export class Scores {
     return this;
   }
 
-  /** Call it before giving a product a score. */
-  list(doc: number) {
+  add(doc: number, amount: number) {
     if (this.of[doc] === 0) {
       this.listed[this.count++] = doc;
     }
+    this.of[doc]! += amount;
   }
 
-  add(doc: number, amount: number) {
-    this.list(doc);
-    this.of[doc]! += amount;
+  /** Gives each listed product a new score, and drops those that get 0. */
+  revise(scoreOf: (doc: number) => number) {
+    const {docs} = this;
+    this.count = 0;
+    for (let at = 0; at < docs.length; at++) {
+      const doc = docs[at]!;
+      this.of[doc] = 0;
+      const revised = scoreOf(doc);
+      if (revised > 0) {
+        this.add(doc, revised);
+      }
+    }
+    return this;
   }
 
   /** In no order. A filter may since have set some of their scores to 0. */

@@ -3,11 +3,11 @@ import type {ParsedInput} from '@supply/contract/route';
 import type {searchProducts, SearchReply} from '@supply/contract/search';
 import type {Db} from '../../platform/database/db';
 import {readCursor, toPage} from '../../platform/paging';
-import {WAREHOUSE} from '../../stock/stock';
-import {productsBySku, toProduct} from '../products';
+import {productsAmong, toProduct} from '../products';
 import {match, matchEverything} from './match';
 import {accountPriceOf, narrow} from './narrow';
 import {nextBest} from './next-best';
+import type {Overlay} from './overlay';
 import type {Scores} from './scores';
 import {type Snapshot, snapshotFor} from './snapshot';
 
@@ -20,11 +20,7 @@ const MAX_BOUGHT_BONUS = 0.6;
 /** Rank, SKU, and the latest purchase that the first page knew, so that a new order moves nothing. */
 const position = z.tuple([z.number(), z.string(), z.number()]);
 
-function liftBought(
-  {docs, of: scores}: Scores,
-  purchases: Map<number, number>,
-  latestPurchase: number,
-) {
+function liftBought({docs, of: scores}: Scores, purchases: Overlay, latestPurchase: number) {
   for (let at = 0; at < docs.length; at++) {
     const doc = docs[at]!;
     const purchase = purchases.get(doc);
@@ -68,12 +64,6 @@ function findPage(snapshot: Snapshot, query: Query) {
 
 export async function search(db: Db, companyId: string, query: Query): Promise<SearchReply> {
   const {hits, ...page} = findPage(await snapshotFor(db, companyId, query.storeId), query);
-  const skus = hits.map(hit => hit.sku);
-  const rows = await productsBySku(db, {companyId, locationId: WAREHOUSE, skus});
-  const bySku = new Map(rows.map(row => [row.sku, row]));
-  const items = hits.flatMap(hit => {
-    const row = bySku.get(hit.sku);
-    return row ? Object.assign(toProduct(row), hit) : [];
-  });
-  return {...page, items};
+  const products = await productsAmong(db, companyId, hits);
+  return {...page, items: products.map(([row, hit]) => Object.assign(toProduct(row), hit))};
 }

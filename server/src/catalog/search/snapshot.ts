@@ -4,26 +4,26 @@ import {keptCopy, versionsOf} from '../../platform/copies/versions';
 import type {Db} from '../../platform/database/db';
 import {WAREHOUSE} from '../../stock/stock';
 import {buildCatalogIndex, type CatalogIndex} from './catalog-index';
+import {Overlay} from './overlay';
 
-/** A number for some of the products, such as one company's prices. */
-type Overlay = Map<number, number> & {highest: number};
+/** Room for about 600,000 contract prices. */
+const MAX_OVERLAY_BYTES = 24_000_000;
 
 export const currentCatalog = keptCopy('catalog', async db => ({
   index: await buildCatalogIndex(db),
-  overlays: new Copies<Overlay>(({size}) => size),
+  overlays: new Copies<Overlay>({maxSize: MAX_OVERLAY_BYTES, sizeOf: overlay => overlay.bytes}),
 }));
 
 interface OverlayQuery {
-  execute: () => Promise<{sku: string; value: number}[]>;
+  execute: () => Promise<{sku: string; value?: number}[]>;
 }
 
-async function loadOverlay({docOf}: CatalogIndex, query: OverlayQuery): Promise<Overlay> {
-  const overlay = Object.assign(new Map<number, number>(), {highest: 0});
+async function loadOverlay({docOf}: CatalogIndex, query: OverlayQuery) {
+  const overlay = new Overlay(docOf.size);
   for (const {sku, value} of await query.execute()) {
     const doc = docOf.get(sku);
     if (doc !== undefined) {
-      overlay.set(doc, value);
-      overlay.highest = Math.max(overlay.highest, value);
+      overlay.add(doc, value);
     }
   }
   return overlay;
@@ -32,7 +32,7 @@ async function loadOverlay({docOf}: CatalogIndex, query: OverlayQuery): Promise<
 const stockAt = (db: Db, locationId: string, isAvailable: boolean) =>
   db
     .selectFrom('stock')
-    .select(['sku', sql<number>`1`.as('value')])
+    .select('sku')
     .where('locationId', '=', locationId)
     .where(sql<boolean>`(on_hand > held)`, '=', isAvailable);
 

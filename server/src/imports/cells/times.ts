@@ -1,5 +1,5 @@
 import {day} from '@supply/contract/fields';
-import type {OpenSpan} from '@supply/contract/store-hours';
+import {MINUTES_PER_DAY, type OpenSpan} from '@supply/contract/store-hours';
 import {type Column, type Notation, reject, textColumn} from './column';
 
 const MONTHS =
@@ -52,8 +52,6 @@ function readDate(cell: string, notation: Notation) {
 
 export const date: Column = {sqlType: 'date', read: readDate};
 
-const END_OF_DAY = 24 * 60;
-
 /** NaN if it is no time of day. */
 function minutesIn(time: string) {
   const [, hour, minute, half] = /^(\d\d?)(?::([0-5]\d)(?::00)?)?(?:([ap])m)?$/.exec(time) ?? [];
@@ -70,10 +68,10 @@ function readHours(cell: string): OpenSpan | null {
     return null;
   }
   const [opens = NaN, until = NaN, ...rest] = written.split(/[-–—]/).map(minutesIn);
-  if (!(opens <= END_OF_DAY && until <= END_OF_DAY) || rest.length > 0) {
+  if (!(opens <= MINUTES_PER_DAY && until <= MINUTES_PER_DAY) || rest.length > 0) {
     reject('is not a span of hours. Write it as 10:00-21:00, or closed.');
   }
-  const closes = until === 0 && opens > 0 ? END_OF_DAY : until;
+  const closes = until === 0 && opens > 0 ? MINUTES_PER_DAY : until;
   return opens < closes
     ? {opens, closes}
     : reject('does not close after it opens. Use the 24-hour clock; all day is 00:00-24:00.');

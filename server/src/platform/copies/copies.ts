@@ -1,48 +1,42 @@
+import {LRUCache} from 'lru-cache';
+
 interface Copy<Value> {
   version: number;
   value: Promise<Value>;
-  /** Roughly how many rows it holds. */
-  size: number;
 }
 
-/** About 24 MB of overlays. */
-const MAX_ROWS = 600_000;
-const MIN_SIZE = 100;
+interface Room<Value> {
+  maxSize: number;
+  sizeOf: (value: Value) => number;
+}
 
 /** Copies of parts of the database. Callers share one load, and the least recently used copy goes first. */
 export class Copies<Value> {
-  private readonly copies = new Map<string, Copy<Value>>();
+  private readonly copies;
 
-  constructor(private readonly sizeOf: (value: Value) => number = () => 0) {}
+  constructor(private readonly room: Room<Value> = {maxSize: 1, sizeOf: () => 1}) {
+    this.copies = new LRUCache<string, Copy<Value>>({maxSize: room.maxSize});
+  }
 
   /** A load starts after its version was read, so it holds that version or a later one. */
   atLeast(part: string, version: number, load: () => Promise<Value>) {
     const held = this.copies.get(part);
-    const copy = held && held.version >= version ? held : this.start(part, version, load);
-    this.copies.delete(part);
-    this.copies.set(part, copy);
+    if (held && held.version >= version) {
+      return held.value;
+    }
+    const copy = {version, value: load()};
+    const isLatest = () => this.copies.peek(part) === copy;
+    this.copies.set(part, copy, {size: 1});
+    copy.value.then(
+      // The cache takes a new size only with a new entry.
+      value => isLatest() && this.copies.set(part, {...copy}, {size: this.sizeOf(value)}),
+      () => isLatest() && this.copies.delete(part),
+    );
     return copy.value;
   }
 
-  private start(part: string, version: number, load: () => Promise<Value>) {
-    const copy = {version, value: load(), size: MIN_SIZE};
-    copy.value.then(
-      value => {
-        copy.size += this.sizeOf(value);
-        this.trim();
-      },
-      () => this.copies.get(part) === copy && this.copies.delete(part),
-    );
-    return copy;
-  }
-
-  private trim() {
-    let excess = [...this.copies.values()].reduce((sum, {size}) => sum + size, -MAX_ROWS);
-    for (const [part, {size}] of this.copies) {
-      if (excess > 0) {
-        this.copies.delete(part);
-        excess -= size;
-      }
-    }
+  /** One that is too large for the cache pushes out all the others, rather than loading at each use. */
+  private sizeOf(value: Value) {
+    return Math.min(this.room.sizeOf(value), this.room.maxSize);
   }
 }

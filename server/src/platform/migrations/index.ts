@@ -9,6 +9,7 @@ import spend from './006-spend';
 import counter from './007-counter';
 import printers from './008-printers';
 import listsAndTracking from './009-lists-and-tracking';
+import balanceAndTopItems from './010-balance-and-top-items';
 
 /** Append only: a released migration never changes. */
 const SCRIPTS = [
@@ -21,6 +22,7 @@ const SCRIPTS = [
   counter,
   printers,
   listsAndTracking,
+  balanceAndTopItems,
 ];
 
 const migrations: Record<string, Migration> = Object.fromEntries(

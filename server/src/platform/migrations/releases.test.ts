@@ -23,5 +23,10 @@ test.each(readdirSync(RELEASES).filter(name => /^\d/.test(name)))(
     for (const [path, reply] of Object.entries(replies)) {
       expect(await buyer.get(path), path).toMatchObject(reply);
     }
+    const approver = await server.signIn(replies['/me'].approver.email);
+    const {items} = await buyer.get('/orders');
+    expect(await approver.get('/account/balance')).toMatchObject({
+      uninvoicedCents: items[0].totalCents + items[1].totalCents,
+    });
   },
 );
