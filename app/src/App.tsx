@@ -1,13 +1,13 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {KeyboardAvoidingView, StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {ToastHost} from './components/ToastHost';
 import {ThemeProvider, ThemeScope} from './context/theme';
 import {loadIconFont} from './device/icon-font';
+import {GestureRoot} from './device/motion';
 import {persistor, store} from './features/store';
 import {Root} from './navigation/Root';
 import {queryClient} from './services/query-client';
@@ -30,7 +30,7 @@ function Frame() {
 
 export function App() {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
           {/* Nothing shows, so nothing can be edited, until the saved state is back. */}
@@ -43,6 +43,6 @@ export function App() {
           </PersistGate>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

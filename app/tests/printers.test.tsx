@@ -1,5 +1,6 @@
 import {eventually, placeOrder} from '../../testing/client';
 import {newPrinterBrand} from '../../testing/printers';
+import {fillCart, newStore} from '../../testing/stores';
 import {control, openApp, openTab, program, see, seeNo, setOffline, tap, type} from './support/app';
 
 async function setUp() {
@@ -30,8 +31,7 @@ test('check 9: a brand, a model and Save show its cartridges, and list it under 
   await openTab('Account');
   await see('My printers');
   await tap(/^Front desk/);
-  await tap('Edit Front desk');
-  await tap('Remove Front desk');
+  await tap('Remove this printer');
   await tap('Remove printer');
   await see('Find what fits your printer, and save it');
 });
@@ -51,6 +51,21 @@ test('a near model opens only once confirmed, and a set names the color that it 
   await tap('Add a full set · $280.00');
   await eventually(async () => (await cartOf(buyer)).length === 3);
   expect(await cartOf(buyer)).toEqual(['CP-42K', 'CP-42C', 'CP-42M'].map(sku));
+});
+
+test('a set and a reorder take what only my store has, and a pickup set prefers my store', async () => {
+  const {company, buyer, sku, change, save} = await setUp();
+  await save(buyer, {nickname: 'Front desk'});
+  await placeOrder(buyer, {[sku('CP-41Y')]: 1});
+  await change('CP-41Y', {stock: '0'});
+  const storeId = await newStore(program, {stock: {[sku('CP-41Y')]: 5, [sku('RE-42K')]: 5}});
+  await fillCart(buyer, {}, {fulfillment: 'pickup', storeId});
+  await openApp(company.emails.buyer);
+  await tap(/^Front desk/);
+  await tap('Add a full set · $196.00');
+  await tap('Reorder for Front desk');
+  await eventually(async () => (await buyer.get('/cart')).lines.some(line => line.qty === 2));
+  expect(await cartOf(buyer)).toEqual(['RE-42K', 'CP-41C', 'CP-41M', 'CP-41Y'].map(sku));
 });
 
 test('one tap on Home reorders, also offline, and takes a replacement that fits', async () => {

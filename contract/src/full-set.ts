@@ -1,3 +1,4 @@
+import type {Product} from './products';
 import {
   CMY,
   compareColors,
@@ -7,6 +8,13 @@ import {
   YIELD_TIERS,
   type YieldTier,
 } from './supplies';
+
+export interface Availability {
+  /** The warehouse has it, or the buyer's store does. */
+  canBuy: (product: Product) => boolean;
+  /** It is where the cart will be filled from. */
+  suitsCart: (product: Product) => boolean;
+}
 
 /** Inks that a printer takes in place of a process color, rather than beside it. */
 const STAND_IN = /^(pigment |(photo|matte) (?=black))/;
@@ -25,13 +33,14 @@ export function colorsNeeded(groups: readonly SupplyGroup[]) {
   return [...listed, ...unlisted].sort(compareColors);
 }
 
-function byPreference(tier: YieldTier) {
+function byPreference(tier: YieldTier, suitsCart: Availability['suitsCart']) {
   const distance = ({yieldTier}: Supply) =>
     yieldTier
       ? Math.abs(YIELD_TIERS.indexOf(yieldTier) - YIELD_TIERS.indexOf(tier))
       : YIELD_TIERS.length;
   const isBulk = (supply: Supply) => supply.colors.length === 1 && supply.packCount !== 1;
   return (a: Supply, b: Supply) =>
+    Number(suitsCart(b.product)) - Number(suitsCart(a.product)) ||
     Number(isBulk(a)) - Number(isBulk(b)) ||
     Number(b.isOriginal) - Number(a.isOriginal) ||
     distance(a) - distance(b) ||
@@ -51,11 +60,15 @@ const combinationsOf = (items: Supply[]) =>
     [[]],
   );
 
-/** In-stock ink or toner that covers each color once, and the colors that it cannot cover. */
-export function fullSet(groups: readonly SupplyGroup[], tier: YieldTier) {
+/** Ink or toner in stock that covers each color once, and the colors that it cannot cover. */
+export function fullSet(
+  groups: readonly SupplyGroup[],
+  tier: YieldTier,
+  {canBuy, suitsCart}: Availability,
+) {
   const best = inkAndToner(groups)
-    .filter(supply => supply.product.inStock)
-    .sort(byPreference(tier))
+    .filter(supply => canBuy(supply.product))
+    .sort(byPreference(tier, suitsCart))
     .filter(
       (supply, index, all) =>
         all.findIndex(other => String(other.colors) === String(supply.colors)) === index,

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {matching, SEARCHABLE_FROM} from '../utils/choice-search';
+import {matching, SEARCHABLE_FROM, textsOfChoice} from '../utils/choice-search';
 import {RowGroup} from './Card';
 import {Row} from './Row';
 import {SearchBar} from './SearchBar';
@@ -25,7 +25,7 @@ interface Props<Value> {
 /** Picks one of any number of choices, with search when there are many. */
 export function ChoiceSheet<Value>({title, choices, value, onChoose, onClose}: Props<Value>) {
   const [query, setQuery] = useState('');
-  const matches = matching(choices, query);
+  const matches = matching(choices, query, textsOfChoice);
   return (
     <Sheet title={title} onClose={onClose}>
       {choices.length >= SEARCHABLE_FROM && (

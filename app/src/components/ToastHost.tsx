@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SECOND} from '@supply/contract/time';
+import {SlideIn} from '../device/motion';
 import {useRoom} from '../hooks/use-room';
 import type {Tone} from '../theme/tokens';
 import {onToast, type Toast} from '../utils/toasts';
@@ -45,7 +45,7 @@ export function ToastHost() {
       role="status"
       className={`absolute inset-x-2 mt-1 ${action ? '' : 'pointer-events-none'}`}
       style={{top}}>
-      <Animated.View entering={FadeInUp.duration(150)}>
+      <SlideIn>
         <View
           className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded-2xl border border-l-[5px] border-line bg-card pl-3 pr-1 shadow-lg shadow-scrim ${EDGES[tone]}`}>
           <Icon name={TONE_ICONS[tone]} tone={tone} size={22} />
@@ -65,7 +65,7 @@ export function ToastHost() {
           )}
           {action && <IconButton icon="close" label="Dismiss" onPress={dismiss} />}
         </View>
-      </Animated.View>
+      </SlideIn>
     </View>
   );
 }

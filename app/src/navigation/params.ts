@@ -3,13 +3,13 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {AccountParams} from '../screens/account/params';
 import type {CartParams} from '../screens/cart/params';
+import type {ListParams} from '../screens/lists/params';
 import type {OrderParams} from '../screens/orders/params';
-import type {ShopParams} from '../screens/shop/params';
-import type {StoreParams} from '../screens/stores/params';
 import type {PickupParams} from '../screens/pickup/params';
 import type {PrinterParams} from '../screens/printers/params';
-import type {ListParams} from '../screens/lists/params';
 import type {ScannerParams} from '../screens/scanner/params';
+import type {ShopParams} from '../screens/shop/params';
+import type {StoreParams} from '../screens/stores/params';
 
 /** Params are strings, so that every screen has an address that a browser can reload. */
 export type StackParams = AccountParams &

@@ -2,14 +2,14 @@ import {accountScreens} from '../screens/account';
 import {ApprovalsScreen} from '../screens/approvals/ApprovalsScreen';
 import {cartScreens} from '../screens/cart';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {listScreens} from '../screens/lists';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {orderScreens} from '../screens/orders';
-import {shopScreens} from '../screens/shop';
-import {storeScreens} from '../screens/stores';
 import {pickupScreens} from '../screens/pickup';
 import {printerScreens} from '../screens/printers';
-import {listScreens} from '../screens/lists';
 import {scannerScreens} from '../screens/scanner';
+import {shopScreens} from '../screens/shop';
+import {storeScreens} from '../screens/stores';
 import type {Screens, StackParams} from './params';
 
 /** Every stack holds every screen, so that Back always returns to where the user came from. */

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import type {WantedLine} from '@supply/contract/checkout';
 import {nearestFirst, type Point} from '@supply/contract/distance';
 import type {Store, StoreAvailability} from '@supply/contract/stores';
-import {useAvailability, useStores} from './stores';
+import {useStoreAvailability, useStores} from './stores';
 
 /** A store, how far away it is, and what it can do about some lines. */
 export interface StoreOffer extends Store, StoreAvailability {
@@ -15,7 +15,7 @@ export interface StoreOffer extends Store, StoreAvailability {
 /** Every store's offer, nearest first. The distances are worked out here, on the phone. */
 export function useStoreOffers(lines: readonly WantedLine[], origin: Point | undefined) {
   const stores = useStores();
-  const availability = useAvailability(lines);
+  const availability = useStoreAvailability(lines);
   const data = useMemo((): StoreOffer[] | undefined => {
     if (!stores.data || !availability.data || !origin) {
       return undefined;

@@ -1,5 +1,6 @@
-import {skipToken, useQuery} from '@tanstack/react-query';
+import {queryOptions, skipToken, useQueries, useQuery} from '@tanstack/react-query';
 import type {WantedLine} from '@supply/contract/checkout';
+import type {Availability} from '@supply/contract/full-set';
 import type {Product} from '@supply/contract/products';
 import {checkAvailability, getStore, listStores} from '@supply/contract/stores';
 import {MINUTE} from '@supply/contract/time';
@@ -48,7 +49,7 @@ export const usePostalOrigin = (postal: string | undefined) =>
     ...RARELY_CHANGES,
   });
 
-export function useAvailability(wanted: readonly WantedLine[]) {
+export function useStoreAvailability(wanted: readonly WantedLine[]) {
   const lines = wanted.map(({sku, qty}) => ({sku, qty}));
   return useQuery({
     queryKey: ['orders', 'availability', lines],
@@ -58,18 +59,33 @@ export function useAvailability(wanted: readonly WantedLine[]) {
   });
 }
 
-/** How many of a product my store can sell, and by when. Idle while no store is chosen. */
-export function useMyStoreStock(sku: string) {
-  const storeId = useMyStoreId();
-  return useQuery({
+const stockQuery = (storeId: string | null, sku: string) =>
+  queryOptions({
     queryKey: ['orders', 'store-stock', storeId, sku],
     queryFn: storeId ? () => fetchStock(storeId, sku) : skipToken,
     ...KEPT_FRESH,
   });
+
+/** How many of a product my store can sell, and by when. Idle while no store is chosen. */
+export const useMyStoreStock = (sku: string) => useQuery(stockQuery(useMyStoreId(), sku));
+
+export const useIsPickup = () =>
+  useAppSelector(state => selectCart(state).fulfillment === 'pickup');
+
+/** Where these products can be had. */
+export function useAvailability(products: Product[]): Availability {
+  const storeId = useMyStoreId();
+  const isPickup = useIsPickup();
+  const skus = storeId ? [...new Set(products.map(product => product.sku))] : [];
+  const atStore = useQueries({
+    queries: skus.map(sku => stockQuery(storeId, sku)),
+    combine: stocks => stocks.map(({data}) => !!data?.readyBy && data.qty > 0),
+  });
+  const isAtStore = ({sku}: Product) => !!atStore[skus.indexOf(sku)];
+  return {
+    canBuy: product => product.inStock || isAtStore(product),
+    suitsCart: product => (isPickup ? isAtStore(product) : product.inStock),
+  };
 }
 
-/** Whether the product can be added to the cart: the warehouse has it, or my store does. */
-export function useCanBuy(product: Product) {
-  const stock = useMyStoreStock(product.sku).data;
-  return product.inStock || (!!stock?.readyBy && stock.qty > 0);
-}
+export const useCanBuy = (product: Product) => useAvailability([product]).canBuy(product);

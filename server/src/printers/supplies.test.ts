@@ -112,8 +112,9 @@ describe('cost per page', () => {
 });
 
 describe('a full set', () => {
+  const shipped = {canBuy: product => product.inStock, suitsCart: product => product.inStock};
   const setOf = (supplies, tier = 'standard') => {
-    const set = fullSet(groupSupplies(supplies), tier);
+    const set = fullSet(groupSupplies(supplies), tier, shipped);
     return [skusOf(set.supplies), set.uncovered];
   };
   const [k, c, m, y] = ['Black', 'Cyan', 'Magenta', 'Yellow'].map(color =>
@@ -159,7 +160,7 @@ describe('a full set', () => {
     fc.assert(
       fc.property(fc.array(supply), fc.constantFrom(...YIELD_TIERS), (rows, tier) => {
         const groups = groupSupplies(rows.map((row, at) => listed(at, String(row.colors), row)));
-        const {supplies, uncovered} = fullSet(groups, tier);
+        const {supplies, uncovered} = fullSet(groups, tier, shipped);
         const colors = [...supplies.flatMap(each => each.colors), ...uncovered];
         expect(colors.sort()).toEqual(colorsNeeded(groups).sort());
         expect(supplies.filter(each => !each.product.inStock)).toEqual([]);

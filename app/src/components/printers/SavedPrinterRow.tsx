@@ -2,24 +2,26 @@ import {View} from 'react-native';
 import {nameOfPrinter} from '@supply/contract/printers';
 import {useAppNavigation} from '../../navigation/use-app-navigation';
 import type {KnownPrinter} from '../../services/printers';
+import {useAvailability} from '../../services/stores';
 import {formatAge} from '../../utils/dates';
 import {Button} from '../Button';
 import {Icon, IconTile} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {lastOrderedFor, reorder} from './reorder';
+import {lastOrderedFor, productsToReorder, reorder} from './reorder';
 
 export const describePrinter = ({model, location}: KnownPrinter) =>
   [nameOfPrinter(model), location].filter(Boolean).join(' · ');
 
 export function ReorderButton({printer}: {printer: KnownPrinter}) {
+  const availability = useAvailability(productsToReorder(printer));
   return (
     <Button
       small
       variant="secondary"
       title="Reorder"
       label={`Reorder for ${printer.nickname}`}
-      onPress={() => reorder(printer)}
+      onPress={() => reorder(printer, availability)}
     />
   );
 }

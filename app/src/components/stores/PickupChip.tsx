@@ -1,9 +1,8 @@
 import type {Product} from '@supply/contract/products';
 import {useIsOnline} from '../../context/connectivity';
-import {selectCart} from '../../features/cart';
-import {useAppSelector} from '../../features/store';
+
 import {useQtyInCart} from '../../services/cart';
-import {useMyStore, useMyStoreStock} from '../../services/stores';
+import {useIsPickup, useMyStore, useMyStoreStock} from '../../services/stores';
 import {Chip} from '../Chip';
 import {PromiseChip} from './PromiseChip';
 
@@ -12,7 +11,7 @@ export function PickupChip({product}: {product: Product}) {
   const store = useMyStore();
   const stock = useMyStoreStock(product.sku).data;
   const isOnline = useIsOnline();
-  const isPickup = useAppSelector(state => selectCart(state).fulfillment === 'pickup');
+  const isPickup = useIsPickup();
   const wanted = Math.max(useQtyInCart(product.sku), 1);
   if (!store || !stock?.readyBy || !isOnline || product.discontinued) {
     return null;

@@ -10,7 +10,7 @@ import {SearchBar} from '../../components/SearchBar';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useProfile} from '../../services/profile';
-import {matching, SEARCHABLE_FROM} from '../../utils/choice-search';
+import {matching, SEARCHABLE_FROM, textsOfChoice} from '../../utils/choice-search';
 import {addressChoices} from '../../utils/choices';
 import {DefaultCostCenter} from './components/DefaultCostCenter';
 import {Freshness} from './components/Freshness';
@@ -56,7 +56,7 @@ export function AddressesScreen() {
           </Loaded>
         )
       }
-      items={matching(addresses, search)}
+      items={matching(addresses, search, textsOfChoice)}
       keyOf={address => address.value}
       renderItem={({value, title, detail}) => (
         <RowGroup>

@@ -1,6 +1,6 @@
 import {formatReadyBy, wallClock} from '@supply/contract/store-hours';
 
-/** "today 3:10 PM", marked as the store's time where the phone's clock shows another hour. */
+/** "3:10 PM today", marked as the store's time where the phone's clock shows another hour. */
 export function timeAtStore(moment: string, {timeZone}: {timeZone: string}) {
   const now = new Date();
   const isOtherZone = wallClock(now, timeZone).getUTCHours() !== now.getHours();

@@ -8,7 +8,7 @@ import {Loaded} from '../../components/Loaded';
 import {SavedPrinterRow} from '../../components/printers/SavedPrinterRow';
 import {SearchBar} from '../../components/SearchBar';
 import {Section} from '../../components/Section';
-import {SwipeRow} from '../../components/SwipeRow';
+import {SwipeRow} from '../../device/motion';
 import type {ScreenProps} from '../../navigation/params';
 import {type KnownPrinter, useSavedPrinters} from '../../services/printers';
 import {RemovePrinter} from './components/RemovePrinter';

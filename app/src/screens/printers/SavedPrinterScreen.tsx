@@ -1,3 +1,5 @@
+import {useState} from 'react';
+import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
 import {lastOrderedFor} from '../../components/printers/reorder';
 import {describePrinter, ReorderButton} from '../../components/printers/SavedPrinterRow';
@@ -8,6 +10,7 @@ import {type KnownPrinter, useSavedPrinter} from '../../services/printers';
 import {formatDate} from '../../utils/dates';
 import {EditPrinter} from './components/EditPrinter';
 import {LoadedPrinter} from './components/LoadedPrinter';
+import {RemovePrinter} from './components/RemovePrinter';
 import {Supplies} from './components/Supplies';
 
 const lastPartsOf = (printer: KnownPrinter) =>
@@ -17,6 +20,7 @@ const lastPartsOf = (printer: KnownPrinter) =>
 
 export function SavedPrinterScreen({navigation, route}: ScreenProps<'SavedPrinter'>) {
   const found = useSavedPrinter(route.params.id);
+  const [isRemoving, setIsRemoving] = useState(false);
   return (
     <Screen shopping onRefresh={found.query.refetch}>
       <LoadedPrinter {...found}>
@@ -46,6 +50,21 @@ export function SavedPrinterScreen({navigation, route}: ScreenProps<'SavedPrinte
               )}
             </RowGroup>
             <Supplies model={printer.model} saved={printer} />
+            {printer.canEdit && (
+              <Button
+                variant="danger"
+                icon="trash-outline"
+                title="Remove this printer"
+                onPress={() => setIsRemoving(true)}
+              />
+            )}
+            {isRemoving && (
+              <RemovePrinter
+                printer={printer}
+                onClose={() => setIsRemoving(false)}
+                onRemoved={() => navigation.isFocused() && navigation.goBack()}
+              />
+            )}
           </>
         )}
       </LoadedPrinter>

@@ -3,8 +3,8 @@ import {formatCents} from '@supply/contract/money';
 import type {Product} from '@supply/contract/products';
 import {ProductCard} from '../../../components/product/ProductCard';
 import {Stepper} from '../../../components/Stepper';
-import {SwipeRow} from '../../../components/SwipeRow';
 import {Text} from '../../../components/Text';
+import {SwipeRow} from '../../../device/motion';
 import {setCartQty} from '../../../services/cart';
 import {showToast} from '../../../utils/toasts';
 

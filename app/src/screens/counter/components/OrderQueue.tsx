@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {chime} from '../../../device/counter-page';
 import {ApiError} from '../../../services/api-error';
 import {useCounter} from '../../../services/counter';
+import {matching} from '../../../utils/choice-search';
 import {KeyForm} from './KeyForm';
 import {OrderTicket} from './OrderTicket';
 
@@ -46,11 +47,12 @@ export function OrderQueue({
   if (counter.error instanceof ApiError && counter.error.status === 401) {
     return <KeyForm error={counter.error.message} onKey={onNewKey} />;
   }
-  const matches = ({number, buyerName, collectorName, companyName}: CounterOrder) =>
-    [number, buyerName, collectorName, companyName]
-      .join(' ')
-      .toLowerCase()
-      .includes(sought.trim().toLowerCase());
+  const matches = matching(counter.data?.items ?? [], sought, order => [
+    order.number,
+    order.buyerName,
+    order.collectorName,
+    order.companyName,
+  ]);
   const testSound = () => {
     chime();
     setIsSoundTested(true);
@@ -58,7 +60,7 @@ export function OrderQueue({
   return (
     <Screen>
       <Loaded query={counter}>
-        {({store, items}) => (
+        {({store}) => (
           <>
             <View className="flex-row flex-wrap items-center justify-between gap-2 pl-1">
               <Text variant="heading">{store.name}</Text>
@@ -71,7 +73,7 @@ export function OrderQueue({
               />
             </View>
             <SearchBar label="Name or order number" value={sought} onChangeText={setSought} />
-            {!items.some(matches) && (
+            {matches.length === 0 && (
               <EmptyState
                 icon="storefront-outline"
                 title={sought ? 'No order matches' : 'No open orders'}
@@ -79,7 +81,7 @@ export function OrderQueue({
               />
             )}
             {GROUPS.map(([status, title]) => {
-              const orders = items.filter(order => order.status === status && matches(order));
+              const orders = matches.filter(order => order.status === status);
               return (
                 orders.length > 0 && (
                   <Section key={status} title={`${title} (${orders.length})`}>

@@ -7,9 +7,9 @@ import {TextSheet} from '../../../components/lists/TextSheet';
 import {Price} from '../../../components/product/Price';
 import {ProductCard} from '../../../components/product/ProductCard';
 import {Stepper} from '../../../components/Stepper';
-import {SwipeRow} from '../../../components/SwipeRow';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {SwipeRow} from '../../../device/motion';
 import {setListItem} from '../../../services/lists';
 import {showToast} from '../../../utils/toasts';
 

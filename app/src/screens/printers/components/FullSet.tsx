@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {colorsNeeded, fullSet} from '@supply/contract/full-set';
 import {formatCents} from '@supply/contract/money';
-import {type SupplyGroup, YIELD_TIERS, type YieldTier} from '@supply/contract/supplies';
+import {suppliesIn, type SupplyGroup, YIELD_TIERS, type YieldTier} from '@supply/contract/supplies';
 import {countOf} from '@supply/contract/words';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -12,6 +12,7 @@ import {Segmented} from '../../../components/Segmented';
 import {Text} from '../../../components/Text';
 import {useCart} from '../../../services/cart';
 import {addSupplies} from '../../../services/printers';
+import {useAvailability} from '../../../services/stores';
 import {showToast} from '../../../utils/toasts';
 import {describeSupply, listOf, TIER_NAMES} from '../wording';
 import {ColorMark} from './ColorMark';
@@ -19,15 +20,16 @@ import {ColorMark} from './ColorMark';
 /** Shows what the set holds before it is added. A printer with one color has no set. */
 export function FullSet({groups, savedId}: {groups: SupplyGroup[]; savedId?: string}) {
   const {lines} = useCart();
+  const availability = useAvailability(suppliesIn(groups).map(supply => supply.product));
   const [chosenTier, setTier] = useState<YieldTier>();
   if (colorsNeeded(groups).length < 2) {
     return null;
   }
   const tiers = YIELD_TIERS.filter(tier =>
-    fullSet(groups, tier).supplies.some(supply => supply.yieldTier === tier),
+    fullSet(groups, tier, availability).supplies.some(supply => supply.yieldTier === tier),
   );
   const tier = tiers.find(each => each === chosenTier) ?? tiers[0] ?? 'standard';
-  const {supplies, uncovered} = fullSet(groups, tier);
+  const {supplies, uncovered} = fullSet(groups, tier, availability);
   const products = supplies.map(supply => supply.product);
   const total = formatCents(products.reduce((sum, product) => sum + product.priceCents, 0));
   const isInCart = products.every(product => lines.some(line => line.sku === product.sku));

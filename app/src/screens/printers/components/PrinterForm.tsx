@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {useState} from 'react';
 import {problemWith} from '@supply/contract/fields';
 import {canApprove} from '@supply/contract/roles';
 import {
@@ -23,11 +23,10 @@ interface Props {
   save: {isPending: boolean; error: unknown};
   onSave: (settings: PrinterSettings) => void;
   onClose: () => void;
-  children?: ReactNode;
 }
 
 /** Stays mounted while it is closed, so that a stray tap outside loses nothing typed. */
-export function PrinterForm({title, isOpen, initial, save, onSave, onClose, children}: Props) {
+export function PrinterForm({title, isOpen, initial, save, onSave, onClose}: Props) {
   const isOnline = useIsOnline();
   const profile = useProfile().data;
   const [edits, setEdits] = useState<Partial<PrinterSettings>>({});
@@ -86,7 +85,6 @@ export function PrinterForm({title, isOpen, initial, save, onSave, onClose, chil
           />
         </RowGroup>
       )}
-      {children}
     </Sheet>
   );
 }

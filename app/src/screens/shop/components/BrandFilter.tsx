@@ -5,6 +5,7 @@ import {FilterChip} from '../../../components/Chip';
 import {SearchBar} from '../../../components/SearchBar';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {matching} from '../../../utils/choice-search';
 import {type FilterProps, toggleBrand, withCount} from '../filters';
 
 const MAX_SHOWN = 8;
@@ -13,10 +14,9 @@ export function BrandFilter({brands, filters, onChange}: FilterProps & {brands: 
   const [typed, setTyped] = useState('');
   const chosen = filters.brand ?? [];
   const isSearchable = brands.length > MAX_SHOWN;
-  const wanted = isSearchable ? typed.trim().toLowerCase() : '';
-  const matches = brands
-    .map(({value}) => value)
-    .filter(name => name.toLowerCase().includes(wanted));
+  const matches = matching(brands, isSearchable ? typed : '', ({value}) => [value]).map(
+    ({value}) => value,
+  );
   const names = [...new Set([...matches.slice(0, MAX_SHOWN), ...chosen])];
   const countFor = (name: string) => brands.find(({value}) => value === name)?.count ?? 0;
   return (

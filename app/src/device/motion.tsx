@@ -1,15 +1,22 @@
 import type {ReactNode} from 'react';
-import {Platform} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {Icon} from './Icon';
-import {Touchable} from './Touchable';
+import Animated, {FadeInUp} from 'react-native-reanimated';
+import {Icon} from '../components/Icon';
+import {Touchable} from '../components/Touchable';
+
+interface Props {
+  children: ReactNode;
+}
+
+export const GestureRoot = (props: Props) => <GestureHandlerRootView {...props} />;
+
+export const SlideIn = (props: Props) => (
+  <Animated.View {...props} entering={FadeInUp.duration(150)} />
+);
 
 /** Swipe left to remove. The row must also offer a visible button for it. */
-export function SwipeRow({onRemove, children}: {onRemove: () => void; children: ReactNode}) {
-  // In a browser a swipe also presses the row under it.
-  if (Platform.OS === 'web') {
-    return children;
-  }
+export function SwipeRow({onRemove, children}: Props & {onRemove: () => void}) {
   return (
     <Swipeable
       overshootRight={false}
