@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {shallowEqual} from 'react-redux';
 import {CART_FULL_MESSAGE, type Fulfillment, getReorder} from '@supply/contract/cart';
 import {MAX_CART_LINES, MAX_QTY} from '@supply/contract/limits';
 import type {Product} from '@supply/contract/products';
@@ -11,6 +12,12 @@ import {call} from './api';
 export const useCart = () => useAppSelector(selectCart);
 
 export const useQtyInCart = (sku: string) => useAppSelector(state => selectQtyInCart(state, sku));
+
+export const qtyInCart = (sku: string) => selectQtyInCart(store.getState(), sku);
+
+/** The same array for as long as only quantities change. */
+export const useCartProducts = () =>
+  useAppSelector(state => selectCart(state).lines.map(line => line.product), shallowEqual);
 
 function hasRoomFor(product: Product) {
   const {lines} = selectCart(store.getState());
@@ -28,7 +35,7 @@ export function setCartQty(product: Product, qty: number) {
 }
 
 export const addToCart = (product: Product, qty = 1) =>
-  setCartQty(product, Math.min(selectQtyInCart(store.getState(), product.sku) + qty, MAX_QTY));
+  setCartQty(product, Math.min(qtyInCart(product.sku) + qty, MAX_QTY));
 
 export interface Addition {
   added: number;

@@ -14,6 +14,7 @@ import {syncNow} from '../sync/sync';
 import {call} from './api';
 import {isRefusal} from './api-error';
 import {orderChanged} from './orders';
+import {refreshProfile} from './profile';
 import {queryClient} from './query-client';
 
 /** Waits for the queue to drain, so that what is quoted is the cart that the server holds. */
@@ -33,6 +34,8 @@ export function useQuote(request: QuoteRequest, enabled = true) {
   return {query, isCurrent: isSynced && query.isSuccess && !query.isPlaceholderData};
 }
 
+export const refreshQuotes = () => queryClient.invalidateQueries({queryKey: ['quote']});
+
 /** While an earlier submission's outcome is unknown, that one is sent again instead of `body`. */
 async function submit(body: OrderRequest) {
   const submission = store.getState().checkout.unconfirmed ?? {key: uuid(), body};
@@ -51,9 +54,7 @@ async function submit(body: OrderRequest) {
     if (isRefusal(error)) {
       store.dispatch(submissionRefused());
       await syncNow();
-      await queryClient.invalidateQueries({
-        predicate: ({queryKey}) => ['quote', 'profile'].includes(String(queryKey[0])),
-      });
+      await Promise.all([refreshQuotes(), refreshProfile()]);
     }
     throw error;
   }

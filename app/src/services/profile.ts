@@ -4,9 +4,12 @@ import {call} from './api';
 import {queryClient} from './query-client';
 import {savedQuery} from './saved-query';
 
-export const profileQuery = savedQuery(['profile'], signal => call(getProfile, {}, signal));
+const profileQuery = savedQuery(['profile'], signal => call(getProfile, {}, signal));
 
 export const useProfile = () => useQuery(profileQuery);
+
+export const refreshProfile = () =>
+  queryClient.invalidateQueries({queryKey: profileQuery.queryKey});
 
 export const useChooseDefaults = () =>
   useMutation({
@@ -16,6 +19,6 @@ export const useChooseDefaults = () =>
     onSuccess(profile) {
       queryClient.setQueryData(profileQuery.queryKey, profile);
       // Only a fetch renews the phone's copy.
-      void queryClient.invalidateQueries({queryKey: profileQuery.queryKey});
+      void refreshProfile();
     },
   });

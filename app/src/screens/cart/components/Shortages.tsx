@@ -1,4 +1,5 @@
 import type {UnavailableLine} from '@supply/contract/checkout';
+import type {Store} from '@supply/contract/stores';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
@@ -18,10 +19,9 @@ function describe({name, qty, availableQty, reason}: UnavailableLine) {
 }
 
 /** Offered when my store has what the warehouse lacks. */
-function PickUpInstead({lines}: Pick<CartQuote['request'], 'lines'>) {
-  const store = useMyStore();
-  const {query, isCurrent} = useQuote({lines, fulfillment: 'pickup', storeId: store?.id}, !!store);
-  return store && isCurrent && query.data?.unavailable.length === 0 ? (
+function PickUpInstead({lines, store}: Pick<CartQuote['request'], 'lines'> & {store: Store}) {
+  const {query, isCurrent} = useQuote({lines, fulfillment: 'pickup', storeId: store.id});
+  return isCurrent && query.data?.unavailable.length === 0 ? (
     <Button
       small
       className="mt-1 self-start"
@@ -34,6 +34,7 @@ function PickUpInstead({lines}: Pick<CartQuote['request'], 'lines'>) {
 
 export function Shortages({quoted}: {quoted: CartQuote}) {
   const {cart, isPickup, request, query} = quoted;
+  const store = useMyStore();
   const unavailable = query.data?.unavailable ?? [];
   if (unavailable.length === 0) {
     return null;
@@ -61,7 +62,7 @@ export function Shortages({quoted}: {quoted: CartQuote}) {
           {describe(line)}
         </Text>
       ))}
-      {gone.length === 0 && <PickUpInstead lines={request.lines} />}
+      {gone.length === 0 && store && <PickUpInstead lines={request.lines} store={store} />}
     </Banner>
   );
 }
