@@ -75,7 +75,7 @@ export async function openPhone(browser, program, contextOptions = {}) {
     },
 
     /**
-     * Saves the screen to `e2e/shots` in both themes and on a small phone with doubled text. It fails on
+     * Saves the screen to `e2e/shots` in both themes and on a small phone, also with doubled text. It fails on
      * a serious axe finding, and on text that runs off the small screen or out of its control.
      */
     async inspect(name) {
@@ -89,8 +89,11 @@ export async function openPhone(browser, program, contextOptions = {}) {
         await page.emulateMedia({colorScheme});
         await check(colorScheme, accessibilityFindings);
       }
-      const largeText = await page.addStyleTag({content: 'html {font-size: 200%}'});
       await page.setViewportSize({width: 320, height: 640});
+      await check('narrow', () => page.evaluate(overflowingText));
+      const largeText = await page.addStyleTag({content: 'html {font-size: 200%}'});
+      // The app reads the text size again when the window changes.
+      await page.setViewportSize({width: 320, height: 641});
       await check('large', () => page.evaluate(overflowingText));
       await largeText.evaluate(tag => tag.remove());
       await page.setViewportSize(viewport);

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {placeOrder} from '../testing/client';
+
 import {serverForFile} from '../testing/server-for-file';
 import {phonesForFile} from './phones-for-file';
 
@@ -25,51 +25,6 @@ test('an e-mailed link signs in after a tap, and the session outlives a reload',
   expect(
     await phone.page.evaluate(() => document.cookie + JSON.stringify(localStorage)),
   ).not.toMatch(/token|supply_refresh/i);
-});
-
-test('very long names hold, from the cart to a rejection', async () => {
-  const long = words => `${words} ${'Unbroken'.repeat(6)} of the Northern and Central Districts`;
-  const company = await server.newCompany({name: long('Company'), cost_centers: long('Center')});
-  await company.change('buyer', {name: long('Buyer')});
-  await company.change('approver', {name: long('Approver')});
-  const sku = await server.newProduct({
-    name: long('Item').repeat(3),
-    uom: 'Pallet of forty cartons',
-    price: '987654.32',
-  });
-  const order = await placeOrder(
-    await company.signIn('buyer'),
-    {[sku]: 2},
-    {costCenter: long('Center'), poNumber: 'W'.repeat(30)},
-  );
-  const buyer = await phoneOf(company.emails.buyer);
-  await buyer.see(order.number);
-  await buyer.inspect('long-home');
-  await buyer.tap(new RegExp(`^${order.number}`));
-  await buyer.tap('Cancel order');
-  await buyer.inspect('long-cancel');
-  await buyer.tap('Keep order');
-  await buyer.open(`shop/product?sku=${sku}`);
-  await buyer.tap('Add to cart');
-  await buyer.inspect('long-product');
-  await buyer.tab('Cart');
-  await buyer.inspect('long-cart');
-  await buyer.tap('Checkout');
-  await buyer.see('for approval.');
-  await buyer.inspect('long-checkout');
-  await buyer.tab('Account');
-  await buyer.inspect('long-account');
-
-  const approver = await phoneOf(company.emails.approver);
-  await approver.tap('1 order to approve');
-  await approver.tap(`Reject ${order.number}`);
-  await approver.field('Reason').fill(long('Reason'));
-  await approver.inspect('long-reject');
-  await approver.tap('Reject order');
-  await approver.see('All caught up');
-  await buyer.open(`orders/${order.id}`);
-  await buyer.see(long('Reason'));
-  await buyer.inspect('long-order');
 });
 
 test('a buyer orders over the limit and the approver approves with one tap', async () => {

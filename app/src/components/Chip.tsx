@@ -38,7 +38,7 @@ export function FilterChip({label, onPress, selected, icon, removable}: FilterPr
       onPress={() => onPress()}
       className="min-h-11 max-w-full justify-center">
       <View
-        className={`flex-row items-center gap-1.5 rounded-full border px-3.5 py-2 ${isOn ? 'border-brand-fill bg-brand-fill' : 'border-line bg-card'}`}>
+        className={`flex-row items-center gap-1.5 rounded-3xl border px-3.5 py-2 ${isOn ? 'border-brand-fill bg-brand-fill' : 'border-line bg-card'}`}>
         {icon && <Icon name={icon} tone={tone} size={16} />}
         <Text variant="strong" tone={tone} className="shrink">
           {label}

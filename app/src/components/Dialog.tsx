@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Button} from './Button';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
@@ -16,20 +16,22 @@ interface Props {
 export function Dialog({title, message, confirm, keep, onConfirm, onClose}: Props) {
   return (
     <Overlay title={title} onClose={onClose} className="justify-center px-6">
-      <View className="w-full max-w-sm gap-3 rounded-3xl border border-line bg-card p-5">
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text tone="quiet">{message}</Text>
-        <Button
-          title={confirm}
-          variant="danger"
-          onPress={() => {
-            onClose();
-            onConfirm();
-          }}
-        />
-        <Button title={keep} variant="secondary" onPress={onClose} />
+      <View className="max-h-[88%] w-full max-w-sm overflow-hidden rounded-3xl border border-line bg-card">
+        <ScrollView contentContainerClassName="gap-3 p-5">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text tone="quiet">{message}</Text>
+          <Button
+            title={confirm}
+            variant="danger"
+            onPress={() => {
+              onClose();
+              onConfirm();
+            }}
+          />
+          <Button title={keep} variant="secondary" onPress={onClose} />
+        </ScrollView>
       </View>
     </Overlay>
   );

@@ -29,7 +29,7 @@ export function Field({label, error, hint, className = '', ...input}: Props) {
         placeholderTextColor={colors.edge}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...input}
-        className={`rounded-xl border bg-card px-3 py-3 text-[1rem] text-ink ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+        className={`rounded-xl border bg-card px-3 py-3 text-[1rem] text-ink web:outline-brand ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
       />
       <FieldError message={error} />
       {!error && !!hint && (

@@ -19,7 +19,7 @@ export function Sheet({title, onClose, footer, children}: Props) {
   return (
     <Overlay title={title} onClose={onClose} className="justify-end">
       <View
-        className="max-h-[88%] w-full max-w-xl rounded-t-3xl bg-page"
+        className="max-h-[88%] w-full max-w-xl rounded-t-3xl border-t border-line bg-page"
         style={{paddingBottom: bottom}}>
         <View className="flex-row items-center py-2 pl-5 pr-2">
           <Text role="heading" variant="heading" className="flex-1">

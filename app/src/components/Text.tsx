@@ -31,6 +31,9 @@ interface Props extends TextProps {
 
 export function Text({variant = 'body', tone = 'ink', className = '', ...props}: Props) {
   return (
-    <NativeText {...props} className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`} />
+    <NativeText
+      {...props}
+      className={`min-w-0 web:max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+    />
   );
 }

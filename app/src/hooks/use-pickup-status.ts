@@ -1,8 +1,9 @@
 import {RESHELVE_AFTER_DAYS} from '@supply/contract/counter';
 import type {Order} from '@supply/contract/orders';
-import {formatReadyBy} from '@supply/contract/store-hours';
+
 import {useStore} from '../services/stores';
 import type {Tone} from '../theme/tokens';
+import {timeAtStore} from '../utils/time-at-store';
 import {useNow} from './use-now';
 
 /** An open pickup order's state in words. Asking for its store also saves that for the offline pass. */
@@ -12,7 +13,7 @@ export function usePickupStatus({status, storeId, readyBy}: Order): {
   tone: Tone;
 } {
   const now = useNow();
-  const timeZone = useStore(storeId).data?.timeZone;
+  const store = useStore(storeId).data;
   if (status === 'pending_approval') {
     return {
       tone: 'warning',
@@ -27,7 +28,7 @@ export function usePickupStatus({status, storeId, readyBy}: Order): {
       advice: `The store keeps it for ${RESHELVE_AFTER_DAYS} days. Show the pass at the counter.`,
     };
   }
-  const due = readyBy && timeZone && formatReadyBy(readyBy, timeZone, now);
+  const due = readyBy && store && timeAtStore(readyBy, store);
   if (due && new Date(readyBy) < now) {
     return {
       tone: 'bad',

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {nameOfPrinter} from '@supply/contract/printers';
+import {useRoom} from '../../hooks/use-room';
 import {useAppNavigation} from '../../navigation/use-app-navigation';
 import type {KnownPrinter} from '../../services/printers';
 import {useAvailability} from '../../services/stores';
@@ -29,13 +30,14 @@ export function ReorderButton({printer}: {printer: KnownPrinter}) {
 export function SavedPrinterRow({printer}: {printer: KnownPrinter}) {
   const navigation = useAppNavigation();
   const {id, nickname, shared, lastOrder} = printer;
+  const {isCramped} = useRoom();
   const [first, ...more] = lastOrderedFor(printer);
   return (
-    <View className="flex-row items-center gap-2 bg-card pr-4">
+    <View className={`bg-card px-4 ${isCramped ? 'pb-3' : 'flex-row items-center gap-2'}`}>
       <Touchable
         onPress={() => navigation.push('SavedPrinter', {id})}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4">
-        <IconTile name={shared ? 'business-outline' : 'print-outline'} />
+        className={`min-h-14 flex-row items-center gap-3 py-3 ${isCramped ? '' : 'flex-1'}`}>
+        {!isCramped && <IconTile name={shared ? 'business-outline' : 'print-outline'} />}
         <View className="flex-1 gap-0.5">
           <Text variant="title" numberOfLines={2}>
             {nickname}

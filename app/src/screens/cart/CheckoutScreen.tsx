@@ -17,9 +17,11 @@ import {Text} from '../../components/Text';
 import {useIsOnline} from '../../context/connectivity';
 import {draftChanged} from '../../features/checkout';
 import {useAppDispatch, useAppSelector} from '../../features/store';
+import {useRoom} from '../../hooks/use-room';
 import {codeOf, fieldErrorsOf, isRefusal} from '../../services/api-error';
 import {useProfile} from '../../services/profile';
 import {useMyStore} from '../../services/stores';
+import {timeAtStore} from '../../utils/time-at-store';
 import {changesSince, type Seen} from './changes';
 import {Billing} from './components/Billing';
 import {Notes} from './components/Notes';
@@ -27,7 +29,7 @@ import {PickupAt} from './components/PickupAt';
 import {ShipTo} from './components/ShipTo';
 import {Shortages} from './components/Shortages';
 import {Unconfirmed} from './components/Unconfirmed';
-import {timeAtStore} from './time-at-store';
+
 import {useBilling} from './use-billing';
 import {useCartQuote} from './use-cart-quote';
 import {usePlaceOrder} from './use-place-order';
@@ -36,6 +38,7 @@ function CheckoutForm({profile}: {profile: Profile}) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const store = useMyStore();
+  const {isCramped} = useRoom();
   const isUnconfirmed = useAppSelector(state => state.checkout.unconfirmed !== null);
   const collector = useAppSelector(state => state.checkout.draft.collector);
   const quoted = useCartQuote({allowPart: true});
@@ -74,6 +77,21 @@ function CheckoutForm({profile}: {profile: Profile}) {
     place({...request, ...values, ...pickup, lines, totalCents, cartVersion: cart.version});
   };
 
+  const notes = (
+    <>
+      {!isOnline && (
+        <Text variant="small" tone="quiet">
+          Submitting needs a connection. What you typed is kept.
+        </Text>
+      )}
+      {quote?.needsApproval && (
+        <Text variant="small" tone="warning">
+          This is over your {formatCents(profile.user.spendLimitCents)} limit, so it goes to{' '}
+          {quote.approverName} for approval.
+        </Text>
+      )}
+    </>
+  );
   return (
     <Screen
       footer={
@@ -85,17 +103,7 @@ function CheckoutForm({profile}: {profile: Profile}) {
               It would now be ready by {timeAtStore(quote.readyBy, store)}.
             </Text>
           ) : null}
-          {!isOnline && (
-            <Text variant="small" tone="quiet">
-              Submitting needs a connection. What you typed is kept.
-            </Text>
-          )}
-          {quote?.needsApproval && (
-            <Text variant="small" tone="warning">
-              This is over your {formatCents(profile.user.spendLimitCents)} limit, so it goes to{' '}
-              {quote.approverName} for approval.
-            </Text>
-          )}
+          {!isCramped && notes}
           <Button
             title={quote ? `${verb} · ${formatCents(quote.totalCents)}` : verb}
             disabled={!canSubmit}
@@ -104,6 +112,8 @@ function CheckoutForm({profile}: {profile: Profile}) {
           />
         </>
       }>
+      {/* With large text the footer would leave no room for the form. */}
+      {isCramped && notes}
       <SyncFailure />
       <Notes tone="warning" title="Prices have changed" lines={changes} />
       {isPickup ? (

@@ -9,7 +9,7 @@ import {useIsOnline} from '../../../context/connectivity';
 import {useAppNavigation} from '../../../navigation/use-app-navigation';
 import {fieldErrorsOf} from '../../../services/api-error';
 import {useStore} from '../../../services/stores';
-import {timeAtStore} from '../time-at-store';
+import {timeAtStore} from '../../../utils/time-at-store';
 import type {CartQuote} from '../use-cart-quote';
 
 function PromiseRow({store, quote, readyBy}: {store: Store; quote: Quote; readyBy: string}) {

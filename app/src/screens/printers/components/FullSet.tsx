@@ -10,6 +10,7 @@ import {Card} from '../../../components/Card';
 import {Section} from '../../../components/Section';
 import {Segmented} from '../../../components/Segmented';
 import {Text} from '../../../components/Text';
+import {useRoom} from '../../../hooks/use-room';
 import {useCart} from '../../../services/cart';
 import {addSupplies} from '../../../services/printers';
 import {useAvailability} from '../../../services/stores';
@@ -21,6 +22,7 @@ import {ColorMark} from './ColorMark';
 export function FullSet({groups, savedId}: {groups: SupplyGroup[]; savedId?: string}) {
   const {lines} = useCart();
   const availability = useAvailability(suppliesIn(groups).map(supply => supply.product));
+  const {isCramped} = useRoom();
   const [chosenTier, setTier] = useState<YieldTier>();
   if (colorsNeeded(groups).length < 2) {
     return null;
@@ -56,9 +58,11 @@ export function FullSet({groups, savedId}: {groups: SupplyGroup[]; savedId?: str
         {supplies.length > 0 && (
           <View className="gap-1.5">
             {supplies.map(supply => (
-              <View key={supply.product.sku} className="flex-row items-center gap-2">
+              <View
+                key={supply.product.sku}
+                className="flex-row flex-wrap items-center justify-end gap-x-2">
                 <ColorMark colors={supply.colors} size={18} />
-                <Text variant="small" className="flex-1">
+                <Text variant="small" className={`flex-1 ${isCramped ? 'min-w-[80%]' : ''}`}>
                   {describeSupply(supply)}
                   {!supply.isOriginal && ' · Compatible'}
                 </Text>

@@ -4,5 +4,5 @@ import {formatReadyBy, wallClock} from '@supply/contract/store-hours';
 export function timeAtStore(moment: string, {timeZone}: {timeZone: string}) {
   const now = new Date();
   const isOtherZone = wallClock(now, timeZone).getUTCHours() !== now.getHours();
-  return formatReadyBy(moment, timeZone, now) + (isOtherZone ? ' store time' : '');
+  return formatReadyBy(moment, timeZone, now) + (isOtherZone ? ', store time' : '');
 }
