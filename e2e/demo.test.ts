@@ -1,23 +1,22 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync, mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {eventually, programAt} from '../testing/client';
+import {FROM_BUNDLE, scratchFolder} from '../testing/command';
 import {phonesForFile} from './phones-for-file';
 
-const SUPPLY = join(import.meta.dirname, '../dist/server/supply.mjs');
-const root = mkdtempSync(join(tmpdir(), 'supply-demo-'));
+const {path: root, remove} = scratchFolder();
 const children = [];
 afterAll(async () => {
   await Promise.all(children.map(child => child.stop('SIGKILL')));
-  rmSync(root, {recursive: true});
+  remove();
 });
 
 /** With a real service's settings about, which the demo must not use. */
 function launch() {
-  const child = spawn(process.execPath, [SUPPLY, 'demo'], {
+  const child = spawn(process.execPath, [...FROM_BUNDLE, 'demo'], {
     cwd: root,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {

@@ -1,14 +1,14 @@
-import {mkdtempSync, renameSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {renameSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import sharp from 'sharp';
+import {scratchFolder} from '../testing/command';
 
 const [WIDTH, HEIGHT] = [1280, 720];
 const BLANK = {create: {width: WIDTH, height: HEIGHT, channels: 3, background: 'white'}};
 
 /** Chromium's fake camera, playing one grey frame. It reads the frame each time that a page starts it. */
 export async function fakeCamera() {
-  const folder = mkdtempSync(join(tmpdir(), 'supply-camera-'));
+  const {path: folder, remove} = scratchFolder();
   const file = join(folder, 'frame.y4m');
 
   /** Scales a picture (a file or its bytes) to fit the frame. */
@@ -32,6 +32,6 @@ export async function fakeCamera() {
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${file}`,
     ],
-    remove: () => rmSync(folder, {recursive: true}),
+    remove,
   };
 }

@@ -1,5 +1,4 @@
 import {expect, test} from 'vitest';
-
 import {serverForFile} from '../testing/server-for-file';
 import {phonesForFile} from './phones-for-file';
 

@@ -22,7 +22,7 @@ afterAll(async () => {
   await mail.stop();
   folder.remove();
 });
-const program = programAt(service.url, async email => mail.mailTo(email));
+const program = programAt(service.url, mail.mailTo);
 const phoneOf = await phonesForFile(program);
 
 async function buyerAndApprover() {

@@ -7,7 +7,7 @@ import {join} from 'node:path';
 import {eventually, OPERATOR_KEY} from './client';
 
 const ROOT = join(import.meta.dirname, '..');
-export const FROM_SOURCE = ['--import', 'tsx', join(ROOT, 'server/src/cli/main.ts')];
+const FROM_SOURCE = ['--import', 'tsx', join(ROOT, 'server/src/cli/main.ts')];
 export const FROM_BUNDLE = [join(ROOT, 'dist/server/supply.mjs')];
 
 export async function freePort() {

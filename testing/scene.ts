@@ -3,7 +3,7 @@ import {clientOf, placeOrder, uniqueName} from './client';
 import {makeChanges} from './edits';
 
 /** What the sample calls name, as the fixtures have it. Two of `sku` stay within a $100 limit. */
-export const FIXTURE_CATALOG = {
+const FIXTURE_CATALOG = {
   sku: 'PEN-1',
   overLimit: {'PAPER-1': 3},
   lines: {'PEN-1': 1, 'PAPER-1': 1},

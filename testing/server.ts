@@ -35,7 +35,7 @@ export async function startTestServer({data = FIXTURES, settings = {}} = {}) {
     },
     {now, extraEndpoints: [mail.endpoint], jobs: [mailJob]},
   );
-  const program = programAt(service.url, async email => mail.mailTo(email));
+  const program = programAt(service.url, mail.mailTo);
   for (const kind of data ? importKind.options : []) {
     const file = join(data, `${kind}.csv`);
     if (existsSync(file)) {

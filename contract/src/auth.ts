@@ -5,7 +5,7 @@ import {route} from './route';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 
-export const signInCode = z
+const signInCode = z
   .string()
   .trim()
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'Enter the six digits from the e-mail.');

@@ -35,6 +35,8 @@ export const PLACED_STATUSES = [
   'picked_up',
 ] as const satisfies OrderStatus[];
 
+export const RECEIVED_STATUSES: OrderStatus[] = ['delivered', 'picked_up'];
+
 /** `release` ends a hold, `take` ends it and lowers what is on hand, `restock` raises that again. */
 export type StockEffect = 'release' | 'take' | 'restock';
 

@@ -3,8 +3,7 @@ import {cents, id, requiredText} from './fields';
 import {role} from './roles';
 import {route} from './route';
 
-export const person = z.object({id: z.string(), name: z.string(), email: z.string()});
-export type Person = z.infer<typeof person>;
+const person = z.object({id: z.string(), name: z.string(), email: z.string()});
 
 export const user = person.extend({
   companyId: z.string(),

@@ -12,7 +12,6 @@ export const dateRange = z.object({from: day, to: day});
 export type DateRange = z.infer<typeof dateRange>;
 
 const tally = z.object({totalCents: cents, orderCount: z.int()});
-export type Tally = z.infer<typeof tally>;
 
 /** `months`, `costCenters`, `people`, and `categories` with `taxCents`, each sum to `totalCents`. */
 export const spend = tally.extend({

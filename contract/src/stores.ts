@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import {distinctLines, wantedLine} from './checkout';
 import {pageOf, pageQuery, queryList, requiredText, sku, storeId, timestamp} from './fields';
-
 import {formatPlace} from './profile';
 import {route} from './route';
 import {storeSchedule} from './store-hours';

@@ -1,6 +1,5 @@
 import {RESHELVE_AFTER_DAYS} from '@supply/contract/counter';
 import type {Order} from '@supply/contract/orders';
-
 import {useStore} from '../services/stores';
 import type {Tone} from '../theme/tokens';
 import {timeAtStore} from '../utils/time-at-store';

@@ -51,7 +51,8 @@ describe('spend', () => {
       .tuple(between(9, 15), between(-60, 60))
       .map(([month, quarters]) => Date.UTC(2024, month) + (quarters * HOUR) / 4),
   );
-  const anyDay = anyMoment.map(at => new Date(at).toISOString().slice(0, 10));
+  const dateOf = at => new Date(at).toISOString().slice(0, 10);
+  const anyDay = anyMoment.map(dateOf);
   const anyOrder = fc.record({
     by: fc.constantFrom(...PEOPLE),
     at: anyMoment,
@@ -177,6 +178,7 @@ describe('spend', () => {
       }
       for (const {timeZone, days} of [
         ...views,
+        {...views[1], days: [-DAY, DAY].map(ms => dateOf((orders[0]?.at ?? 0) + ms))},
         {...views[0], days: ['1970-01-01', '2999-12-31']},
       ]) {
         await team.changeCompany({timeZone});
@@ -203,9 +205,9 @@ describe('spend', () => {
       'products',
       skus.map(sku => ({sku, ...product})),
     );
-    const orderOf = (month, prices) => ({
+    const orderOf = (month, prices, day = 10) => ({
       by: 'buyer',
-      at: Date.UTC(2024, 9 + month, 10),
+      at: Date.UTC(2024, 9 + month, day),
       firstStatus: 'submitted',
       taxCents: 0,
       lines: prices.map(([n, unitPriceCents]) => ({
@@ -221,19 +223,19 @@ describe('spend', () => {
     const favourites = Array.from({length: 10}, (_unused, n) => [steady - 1 - n, 1000 + n]);
     const team = await newTeam();
     const orders = [];
-    async function addAndCheck(added, {isRolledUp, first}) {
+    async function addAndCheck(added, {isRolledUp, first, from = '2024-10-01'}) {
       for (const order of added) {
         orders.push(order);
         await insertOrder(team, order);
       }
       await (isRolledUp && rollUp());
-      const lines = orders.flatMap(order => order.lines);
+      const lines = orders.filter(({at}) => at >= Date.parse(from)).flatMap(order => order.lines);
       const plain = [...sumsBy(lines, line => line.sku, lineTotal)]
         .sort(([skuA, a], [skuB, b]) => b - a || (skuA < skuB ? -1 : 1))
         .slice(0, 10);
       expect(plain[0][0]).toBe(skus[first]);
       for (const key of ['buyer', 'approver', 'admin']) {
-        const {items} = await team[key].get('/account/spend/top-items?period=last12');
+        const {items} = await team[key].get(`/account/spend/top-items?from=${from}`);
         expect(items.map(item => [item.product.sku, item.totalCents])).toEqual(plain);
       }
     }
@@ -248,6 +250,13 @@ describe('spend', () => {
       {isRolledUp: true, first: steady - 10},
     );
     await addAndCheck([orderOf(1, [[steady, 2800]])], {isRolledUp: false, first: steady});
+    // October's leaders were all bought before the chosen dates.
+    const early = oneOffs(0).map(([n]) => [n, 5000]);
+    await addAndCheck([orderOf(0, early, 3)], {
+      isRolledUp: true,
+      first: steady,
+      from: '2024-10-06',
+    });
   });
 
   test('follows an order through approval and cancellation', async () => {

@@ -1,8 +1,6 @@
 import {sql} from 'kysely';
 import {z} from 'zod';
-
 import {id, moment} from '@supply/contract/fields';
-
 import {shifted} from '@supply/contract/time';
 import {SESSION_IDLE_MS} from '../auth/sessions';
 import type {Caller} from '../platform/caller';

@@ -5,10 +5,10 @@ import {compiled} from '../platform/database/compiled';
 import type {Db} from '../platform/database/db';
 import {availableQty, WAREHOUSE} from '../stock/stock';
 
-export const accountPrice = sql<number>`coalesce(contract_prices.price_cents, products.price_cents)`;
+const accountPrice = sql<number>`coalesce(contract_prices.price_cents, products.price_cents)`;
 
 /** Products joined to one company's prices and to the stock at one location. */
-export const pricedProducts = (db: Db, companyId: string, locationId = WAREHOUSE) =>
+const pricedProducts = (db: Db, companyId: string, locationId = WAREHOUSE) =>
   db
     .selectFrom('products')
     .leftJoin('contractPrices', join =>

@@ -19,7 +19,7 @@ afterAll(async () => {
   await mail.stop();
   folder.remove();
 });
-const programOf = service => programAt(service.url, async email => mail.mailTo(email));
+const programOf = service => programAt(service.url, mail.mailTo);
 const VALID = {SMTP_URL: mail.url, OPERATOR_KEY};
 
 test.each([

@@ -1,16 +1,16 @@
-import {existsSync, mkdirSync, mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {existsSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {toGtin} from '@supply/contract/codes';
 import {DAY, HOUR, SECOND} from '@supply/contract/time';
 import {clientOf, eventually, OPERATOR_KEY, placeOrder, programAt} from '../../../testing/client';
+import {scratchFolder} from '../../../testing/command';
 import {CUSTOMERS} from './customers';
 import {claimFolder, markSeeded} from './folder';
 import {demoPage} from './page';
 import {startDemo} from './start-demo';
 
-const root = mkdtempSync(join(tmpdir(), 'supply-demo-'));
+const {path: root, remove} = scratchFolder();
 let offsetMs = 0;
 const demo = await startDemo({
   port: 0,
@@ -20,7 +20,7 @@ const demo = await startDemo({
 });
 afterAll(async () => {
   await demo.stop();
-  rmSync(root, {recursive: true});
+  remove();
 });
 const {db} = demo.ctx;
 const program = programAt(demo.url);

@@ -1,16 +1,16 @@
-import {mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, symlinkSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import sharp from 'sharp';
 import {afterAll, expect, test} from 'vitest';
+import {scratchFolder} from '../../../testing/command';
 import {serverForFile} from '../../../testing/server-for-file';
 import {CATEGORY_WORDS, categoryPictureUrl} from './category-picture';
 
 const server = await serverForFile();
-const dataDir = mkdtempSync(join(tmpdir(), 'supply-media-'));
+const {path: dataDir, remove} = scratchFolder();
 server.ctx.settings.dataDir = dataDir;
 mkdirSync(join(dataDir, 'media/pens'), {recursive: true});
-afterAll(() => rmSync(dataDir, {recursive: true}));
+afterAll(remove);
 
 const writePhoto = (path, width, height, orientation = 1) =>
   sharp({create: {width, height, channels: 3, background: 'red'}})

@@ -2,6 +2,7 @@ import {type Expression, sql} from 'kysely';
 import {z} from 'zod';
 import {moment, text} from '@supply/contract/fields';
 import {RECENT_ORDER_DAYS} from '@supply/contract/limits';
+import {RECEIVED_STATUSES} from '@supply/contract/order-states';
 import type {OrderFilters} from '@supply/contract/orders';
 import {canApprove} from '@supply/contract/roles';
 import {DAY, shifted} from '@supply/contract/time';
@@ -54,6 +55,9 @@ export function findOrders({db, now}: Context, caller: Caller, filters: OrderFil
     visibleTo(caller),
     userId && sql<boolean>`orders.user_id = ${userId}`,
     status && sql<boolean>`orders.status = any(${status})`,
+    // Nearly all orders end as one of these, and the rest have an index of their own.
+    status?.every(each => !RECEIVED_STATUSES.includes(each)) &&
+      sql<boolean>`orders.status not in (${sql.join(RECEIVED_STATUSES.map(each => sql.lit(each)))})`,
     from && sql<boolean>`orders.created_at >= ${startOfDay(from, timeZone)}`,
     to && sql<boolean>`orders.created_at < ${startOfDay(to, timeZone, 1)}`,
     !from && !to && sql<boolean>`orders.created_at >= ${shifted(now(), -RECENT_ORDER_DAYS * DAY)}`,

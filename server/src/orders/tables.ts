@@ -3,7 +3,6 @@ import type {Fulfillment} from '@supply/contract/cart';
 import type {OrderStatus} from '@supply/contract/order-states';
 import type {Collector, OrderLine, Payment, StatusChange} from '@supply/contract/orders';
 import type {Place} from '@supply/contract/profile';
-
 import type {Json} from '../platform/database/db';
 
 interface OrdersTable {

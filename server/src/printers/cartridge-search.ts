@@ -7,7 +7,7 @@ import type {Db} from '../platform/database/db';
 import {lookupOf} from './lookup';
 import {modelIndex} from './model-index';
 import {withoutFiller} from './model-words';
-import {isOriginalFor} from './supply-facts';
+import {isOriginalForAny} from './supply-facts';
 
 const PRINTERS_NAMED = 3;
 /** A number is typed in at most this many pieces, as in "CLT Y 4072 S". */
@@ -50,8 +50,10 @@ const cartridgeIndex = keptCopy('catalog', async db => {
       sku: row.sku,
       discontinued: row.discontinued,
       printers,
-      isOriginal:
-        printers.length > 0 ? printers.some(each => isOriginalFor(row, each)) : row.original,
+      isOriginal: isOriginalForAny(
+        row,
+        printers.map(each => each.brand),
+      ),
       ids: [normalizeCode(row.sku), ...row.barcodes.flatMap(code => toGtin(code) ?? [])],
       codes: [...new Set([...codes, ...codes.map(code => code.replace(/^\D+/, ''))])],
       text: normalizeCode(`${row.brand} ${row.name} ${row.color ?? ''}`),

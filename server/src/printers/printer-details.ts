@@ -3,7 +3,7 @@ import {productRows, toProduct} from '../catalog/products';
 import {loadReplacements} from '../catalog/replacements';
 import type {Db} from '../platform/database/db';
 import {groupSupplies} from './group-supplies';
-import {factsOf, isOriginalFor} from './supply-facts';
+import {factsOf, isOriginalForAny} from './supply-facts';
 
 /** Each printer with exactly the supplies listed for it, at the company's prices. */
 export async function loadPrinters(db: Db, companyId: string, ids: string[]) {
@@ -27,7 +27,7 @@ export async function loadPrinters(db: Db, companyId: string, ids: string[]) {
     const supplies = listed.map(row => ({
       ...factsOf(row),
       product: toProduct(row),
-      isOriginal: isOriginalFor(row, printer),
+      isOriginal: !!isOriginalForAny(row, [printer.brand]),
       replacement: replacementOf(row),
     }));
     return {

@@ -44,7 +44,7 @@ function colorsIn(word: string) {
 }
 
 /** The name fills in a missing color, and tells "Photo Cyan" where the column says only "Cyan". */
-export function colorsOf({name, color}: Pick<SupplyColumns, 'name' | 'color'>) {
+function colorsOf({name, color}: Pick<SupplyColumns, 'name' | 'color'>) {
   const listed = plain(color ?? '')
     .split(/[,|/;+&]|\band\b/)
     .map(word => word.trim())
@@ -59,15 +59,20 @@ export function colorsOf({name, color}: Pick<SupplyColumns, 'name' | 'color'>) {
 }
 
 /** Null where the name or the unit says that it is a pack, but `pack_count` is absent. */
-export function packCountOf({name, uom, packCount}: SupplyColumns) {
+function packCountOf({name, uom, packCount}: SupplyColumns) {
   const words = `${name}, ${uom}`.replace(SINGLE, '').replace(X_NUMBER, '');
   return packCount || (PACK_WORD.test(words) || COUNTED.test(words) ? null : 1);
 }
 
-export const isOriginalFor = (
-  supply: Pick<SupplyColumns, 'brand' | 'original'>,
-  printer: {brand: string},
-) => supply.original ?? normalizeCode(supply.brand) === normalizeCode(printer.brand);
+/** Null where the catalog does not say and the supply fits no printer. */
+export const isOriginalForAny = (
+  {original, brand}: Pick<SupplyColumns, 'brand' | 'original'>,
+  printerBrands: string[],
+) =>
+  original ??
+  (printerBrands.length > 0
+    ? printerBrands.some(each => normalizeCode(each) === normalizeCode(brand))
+    : null);
 
 export function factsOf(row: SupplyColumns) {
   // Feeds file waste bottles under toner, and count a ribbon's life in characters.

@@ -1,6 +1,5 @@
 import type {Product} from '@supply/contract/products';
 import {useIsOnline} from '../../context/connectivity';
-
 import {useQtyInCart} from '../../services/cart';
 import {useIsPickup, useMyStore, useMyStoreStock} from '../../services/stores';
 import {Chip} from '../Chip';

@@ -29,7 +29,6 @@ import {PickupAt} from './components/PickupAt';
 import {ShipTo} from './components/ShipTo';
 import {Shortages} from './components/Shortages';
 import {Unconfirmed} from './components/Unconfirmed';
-
 import {useBilling} from './use-billing';
 import {useCartQuote} from './use-cart-quote';
 import {usePlaceOrder} from './use-place-order';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {RECENT_ORDER_DAYS} from '@supply/contract/limits';
-import type {OrderStatus} from '@supply/contract/order-states';
+import {type OrderStatus, RECEIVED_STATUSES} from '@supply/contract/order-states';
 import {RowGroup} from '../../components/Card';
 import {ChipRow, FilterChip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -14,7 +14,7 @@ const FILTERS: Record<string, OrderStatus[] | undefined> = {
   Waiting: ['pending_approval'],
   'In progress': ['submitted', 'processing', 'shipped'],
   Ready: ['ready_for_pickup'],
-  Completed: ['delivered', 'picked_up'],
+  Completed: RECEIVED_STATUSES,
   Rejected: ['rejected'],
   Cancelled: ['cancelled'],
 };

@@ -20,7 +20,7 @@ export const NO_FILTERS = {
 
 export const categoryName = (path: string) => path.split(CATEGORY_SEPARATOR).at(-1) ?? '';
 
-export const parentOf = (path: string) =>
+const parentOf = (path: string) =>
   path.split(CATEGORY_SEPARATOR).slice(0, -1).join(CATEGORY_SEPARATOR) || undefined;
 
 export const childrenOf = <Category extends Facet>(categories: Category[], path?: string) =>

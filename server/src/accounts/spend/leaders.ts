@@ -1,10 +1,9 @@
 import {sql} from 'kysely';
-
 import type {Caller} from '../../platform/caller';
 import type {Context} from '../../platform/context';
 import {countedLines} from './roll-up';
 import {type Span, splitWholeRange} from './spans';
-import {countedOrders, isOwners, keptMonths, ownersFor} from './sums';
+import {countedOrders, isOwners, keptPeriods, ownersFor, sumsInSpan, sumsOfPeriod} from './sums';
 
 export interface Ranked {
   sku: string;
@@ -12,7 +11,7 @@ export interface Ranked {
   totalCents: number;
 }
 
-/** How far down each month's ranking is read. */
+/** How far down each period's ranking is read. */
 export const DEPTH = 40;
 /** With more rankings than this, looking their leaders up costs more than summing everything. */
 const MAX_RANKINGS = 60;
@@ -23,9 +22,9 @@ async function countOwners({db}: Context, caller: Caller) {
 }
 
 /**
- * The `count` SKUs that cost most, found among those that lead in some month or are not in the kept
- * sums. Any other SKU cost at most the last leader of every month, so the answer is exact if it beats
- * that. Undefined if it does not.
+ * The `count` SKUs that cost most, found among those that lead in some period that is added, or are
+ * not in the kept sums. Any other SKU cost at most the last leader of each of those periods, so the
+ * answer is exact if it beats that. Undefined if it does not.
  */
 export async function rankFromLeaders(ctx: Context, caller: Caller, spans: Span[], count: number) {
   if ((await countOwners(ctx, caller)) * spans.length > MAX_RANKINGS) {
@@ -34,9 +33,9 @@ export async function rankFromLeaders(ctx: Context, caller: Caller, spans: Span[
   const split = splitWholeRange(spans, ctx.now());
   const {rows} = await sql<Ranked & {ceiling: number | null}>`
     with owners as (select owner from ${ownersFor(caller)}), leaders as (
-      select owner, kept_month, top.* from ${keptMonths(split)}, owners, lateral (
-        select name, total_cents from spend_by_line
-        where ${isOwners(caller, 'sku')} and month = kept_month
+      select owner, start, top.* from ${keptPeriods(split)}, owners, lateral (
+        select name, total_cents from spend_by_line sums
+        where sign > 0 and ${isOwners(caller, 'sku')} and ${sumsOfPeriod}
         order by total_cents desc limit ${sql.lit(DEPTH)}) top
     ), unkept as (
       select sku, qty, lines.total_cents from ${countedOrders(caller, split)}, ${countedLines}
@@ -44,16 +43,15 @@ export async function rankFromLeaders(ctx: Context, caller: Caller, spans: Span[
     select sku, sum(qty) as qty, sum(total_cents) as total_cents, (
       select sum(last_leader) from (
         select greatest(min(total_cents), 0) as last_leader from leaders
-        group by owner, kept_month having count(*) = ${sql.lit(DEPTH)}) cut_short
+        group by owner, start having count(*) = ${sql.lit(DEPTH)}) cut_short
     ) as ceiling
     from (
       select * from unkept
       union all
       select sku, kept.* from (select name as sku from leaders union select sku from unkept) named,
-      owners, ${split.wholeMonths}, lateral (
-        select qty, total_cents from spend_by_line
-        where ${isOwners(caller, 'sku')} and name = sku
-          and spend_by_line.month >= start and spend_by_line.month < "end" offset 0) kept
+      owners, ${split.kept}, lateral (
+        select sign * qty, sign * total_cents from spend_by_line sums
+        where ${isOwners(caller, 'sku')} and name = sku and ${sumsInSpan} offset 0) kept
     ) parts group by sku having sum(qty) > 0
     order by total_cents desc, sku limit ${sql.lit(count)}`.execute(ctx.db);
   const last = rows.at(-1);

@@ -8,7 +8,7 @@ import type {Job} from '../../platform/jobs';
 export const EVERYONE = '00000000-0000-0000-0000-000000000000';
 
 /** Short enough not to stall the embedded database, which has one connection. */
-const BATCH = 200;
+const BATCH = 100;
 
 /** The lines of `counted.order_id`, times `counted.sign`. */
 export const countedLines = sql`lateral (
@@ -27,23 +27,26 @@ async function foldBatch(db: Db) {
         select id from spend_changes order by id limit ${BATCH} for update skip locked))
       returning *
     ), counted as (
-      select order_id, sign, company_id, date_trunc('month', created_at, 'UTC') as month, placed.*
+      select order_id, sign, company_id, unit, date_trunc(unit, created_at, 'UTC') as start, placed.*
       from claimed, lateral (
-        select user_id, cost_center, total_cents from orders where id = order_id offset 0) placed
+        select user_id, cost_center, total_cents from orders where id = order_id offset 0) placed,
+        unnest(array['month', 'day']) unit
     ), buyers as (
       insert into spend_by_buyer as sums
-      select company_id, month, user_id, coalesce(cost_center, ''), sum(sign), sum(sign * total_cents)
-      from counted group by 1, 2, 3, 4 order by 1, 2, 3, 4
-      on conflict (company_id, month, user_id, cost_center) do update set
+      select company_id, unit, start, user_id, coalesce(cost_center, ''),
+        sum(sign), sum(sign * total_cents)
+      from counted group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
+      on conflict (company_id, unit, start, user_id, cost_center) do update set
         order_count = sums.order_count + excluded.order_count,
         total_cents = sums.total_cents + excluded.total_cents
     ), line_groups as (
       insert into spend_by_line as sums
-      select company_id, owner, grouped_by, month, name, sum(qty), sum(lines.total_cents), sum(list_cents)
+      select company_id, owner, grouped_by, unit, start, name,
+        sum(qty), sum(lines.total_cents), sum(list_cents)
       from counted, ${countedLines}, unnest(array[user_id, ${EVERYONE}::uuid]) owner,
         lateral (values ('category', category), ('sku', sku)) groups (grouped_by, name)
-      group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
-      on conflict (company_id, user_id, grouped_by, month, name) do update set
+      group by 1, 2, 3, 4, 5, 6 order by 1, 2, 3, 4, 5, 6
+      on conflict (company_id, user_id, grouped_by, unit, start, name) do update set
         qty = sums.qty + excluded.qty,
         total_cents = sums.total_cents + excluded.total_cents,
         list_cents = sums.list_cents + excluded.list_cents

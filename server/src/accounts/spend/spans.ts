@@ -1,5 +1,8 @@
+import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
+import {min} from 'date-fns/min';
 import {sql} from 'kysely';
 import type {DateRange} from '@supply/contract/spend';
+import {DAY, shifted} from '@supply/contract/time';
 import type {Caller} from '../../platform/caller';
 import type {Db} from '../../platform/database/db';
 
@@ -27,39 +30,50 @@ export async function monthSpans(db: Db, {companyId, company}: Caller, {from, to
   return rows;
 }
 
-/** The start of a UTC month with few orders between it and the moment. The future has none. */
-function anchorOf(moment: Date, now: Date) {
-  const at = moment.getTime();
-  const before = Date.UTC(moment.getUTCFullYear(), moment.getUTCMonth());
-  const after = Date.UTC(moment.getUTCFullYear(), moment.getUTCMonth() + 1);
-  return new Date(Math.min(after, now.getTime()) - at < at - before ? after : before);
+const midnightNear = (moment: Date) => new Date(Math.round(moment.getTime() / DAY) * DAY);
+
+const monthStart = (moment: Date, monthsOn = 0) =>
+  new Date(Date.UTC(moment.getUTCFullYear(), moment.getUTCMonth() + monthsOn));
+
+/** Adds what lies from `start` to `end`, or takes it away if `end` comes first. */
+const signed = (start: Date, end: Date) =>
+  start <= end ? {start, end, sign: 1} : {start: end, end: start, sign: -1};
+
+/** The months around the days, less the days outside them. A few days are quicker to add up. */
+function keptBetween(first: Date, last: Date, now: Date) {
+  const opening = monthStart(first);
+  const closing = monthStart(shifted(last, -DAY), 1);
+  const pastOf = (start: Date, end: Date) => differenceInMilliseconds(min([end, now]), start);
+  return 2 * pastOf(first, last) <= pastOf(opening, closing)
+    ? [{unit: 'day', ...signed(first, last)}]
+    : [
+        {unit: 'month', ...signed(opening, closing)},
+        {unit: 'day', ...signed(first, opening)},
+        {unit: 'day', ...signed(closing, last)},
+      ];
 }
 
-/** Counts the orders from `start` to `end`, or takes them away if `end` comes first. */
-const edge = (month: string, start: Date, end: Date) =>
-  start <= end ? {month, start, end, sign: 1} : {month, start: end, end: start, sign: -1};
-
 /**
- * Restates spans as whole UTC months, whose sums are kept, and the edges by which those differ from
- * the spans, which are read order by order. Both are SQL relations named `span`.
+ * Restates spans as runs of UTC months and days, whose sums are `kept`, and the `edges` by which those
+ * differ from the spans, which are read order by order. Both are SQL relations named `span`.
  */
 export function splitSpans(spans: Span[], now: Date) {
-  const parts = spans.map(({month, start, end}) => {
-    const first = anchorOf(start, now);
-    const last = anchorOf(end, now);
-    return {
-      whole: {month, start: first, end: last},
-      edges:
-        first < last
-          ? [edge(month, start, first), edge(month, last, end)]
-          : [edge(month, start, end)],
-    };
-  });
-  const relationOf = (rows: Span[]) => sql`json_to_recordset(${JSON.stringify(rows)}::text::json)
-    as span(month text, start timestamptz, "end" timestamptz, sign int)`;
+  // The future has no orders, so an edge there is free.
+  const anchorOf = (moment: Date) =>
+    moment > now ? monthStart(shifted(midnightNear(moment), -DAY), 1) : midnightNear(moment);
+  const relationOf = (partsOf: (span: Span) => Omit<Span, 'month'>[]) => {
+    const rows = spans
+      .flatMap(span => partsOf(span).map(part => ({month: span.month, ...part})))
+      .filter(({start, end}) => start < end);
+    return sql`json_to_recordset(${JSON.stringify(rows)}::text::json)
+      as span(month text, unit text, start timestamptz, "end" timestamptz, sign int)`;
+  };
   return {
-    wholeMonths: relationOf(parts.map(part => part.whole)),
-    edges: relationOf(parts.flatMap(part => part.edges)),
+    kept: relationOf(({start, end}) => keptBetween(anchorOf(start), anchorOf(end), now)),
+    edges: relationOf(({start, end}) => [
+      signed(start, anchorOf(start)),
+      signed(anchorOf(end), end),
+    ]),
   };
 }
 

@@ -10,16 +10,18 @@ type Grouping = 'category' | 'sku';
 const inSpan = (column: string) =>
   sql`${sql.ref(column)} >= span.start and ${sql.ref(column)} < span.end`;
 
+export const sumsInSpan = sql`sums.unit = span.unit and ${inSpan('sums.start')}`;
+
 /**
  * The orders to add to the kept sums or take from them: those at the edges, and those not rolled up
  * yet. `offset 0` keeps each subquery an index lookup, whatever the table statistics say.
  */
-export const countedOrders = (caller: Caller, {wholeMonths, edges}: Split) => sql`(
+export const countedOrders = (caller: Caller, {kept, edges}: Split) => sql`(
   select span.month, span.sign, placed.* from ${edges}, lateral (
     select id as order_id, company_id, user_id, cost_center, total_cents from orders
     where ${visibleTo(caller)} and ${inSpan('createdAt')} and counts_as_spend(status) offset 0) placed
   union all
-  select span.month, waiting.sign, placed.* from ${wholeMonths}, lateral (
+  select span.month, span.sign * waiting.sign, placed.* from ${kept}, lateral (
     select order_id, sign from spend_changes
     where company_id = ${caller.companyId} and ${inSpan('createdAt')} offset 0) waiting, lateral (
     select id, company_id, user_id, cost_center, total_cents from orders
@@ -27,16 +29,19 @@ export const countedOrders = (caller: Caller, {wholeMonths, edges}: Split) => sq
   where ${visibleTo(caller, 'placed')}
 ) counted`;
 
-/** SQL for rows of `month, user_id, cost_center, order_count, total_cents`, still to be summed. */
+/** SQL for `order_count, total_cents` of each `month, user_id, cost_center`. */
 export function orderSums(caller: Caller, spans: Span[], now: Date) {
   const split = splitSpans(spans, now);
   return sql`
-    select span.month, kept.* from ${split.wholeMonths}, lateral (
-      select user_id, cost_center, order_count, total_cents from spend_by_buyer sums
-      where ${visibleTo(caller, 'sums')} and ${inSpan('sums.month')} offset 0) kept
-    union all
-    select month, user_id, coalesce(cost_center, ''), sign, sign * total_cents
-    from ${countedOrders(caller, split)}`;
+    select month, user_id, cost_center, sum(order_count) as order_count, sum(total_cents) as total_cents
+    from (
+      select span.month, kept.* from ${split.kept}, lateral (
+        select user_id, cost_center, sign * order_count as order_count, sign * total_cents as total_cents
+        from spend_by_buyer sums where ${visibleTo(caller, 'sums')} and ${sumsInSpan} offset 0) kept
+      union all
+      select month, user_id, coalesce(cost_center, ''), sign, sign * total_cents
+      from ${countedOrders(caller, split)}
+    ) parts group by 1, 2, 3`;
 }
 
 /** The `owner`s in `spend_by_line` whose sums add up to what the caller may see. */
@@ -51,10 +56,13 @@ export const ownersFor = (caller: Caller) =>
 export const isOwners = ({companyId}: Caller, groupedBy: Grouping) =>
   sql`company_id = ${companyId} and user_id = owner and grouped_by = ${groupedBy}`;
 
-/** A `kept_month` for each whole UTC month. */
-export const keptMonths = ({wholeMonths}: Split) => sql`(
-  select first_day at time zone 'UTC' as kept_month from ${wholeMonths}, generate_series(
-    start at time zone 'UTC', "end" at time zone 'UTC' - interval '1 day', '1 month') first_day) months`;
+/** Each month and day of the kept spans, as a `period`. */
+export const keptPeriods = ({kept}: Split) => sql`(
+  select unit, first_day at time zone 'UTC' as start, sign from ${kept}, generate_series(
+    start at time zone 'UTC', "end" at time zone 'UTC' - interval '1 day', ('1 ' || unit)::interval
+  ) first_day) period`;
+
+export const sumsOfPeriod = sql`sums.unit = period.unit and sums.start = period.start`;
 
 /** SQL for `name, qty, total_cents, list_cents` of each category or SKU, over all the spans. */
 export function lineSums(caller: Caller, spans: Span[], now: Date, groupedBy: Grouping) {
@@ -62,9 +70,9 @@ export function lineSums(caller: Caller, spans: Span[], now: Date, groupedBy: Gr
   return sql`
     select name, sum(qty) as qty, sum(total_cents) as total_cents, sum(list_cents) as list_cents
     from (
-      select kept.* from ${keptMonths(split)}, ${ownersFor(caller)}, lateral (
-        select name, qty, total_cents, list_cents from spend_by_line
-        where ${isOwners(caller, groupedBy)} and month = kept_month offset 0) kept
+      select kept.* from ${keptPeriods(split)}, ${ownersFor(caller)}, lateral (
+        select name, sign * qty as qty, sign * total_cents as total_cents, sign * list_cents as list_cents
+        from spend_by_line sums where ${isOwners(caller, groupedBy)} and ${sumsOfPeriod} offset 0) kept
       union all
       select ${sql.ref(groupedBy)}, qty, lines.total_cents, list_cents
       from ${countedOrders(caller, split)}, ${countedLines}

@@ -1,6 +1,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import type {Db} from '../../platform/database/db';
+import {isOriginalForAny} from '../../printers/supply-facts';
 import {CodeTable} from './code-table';
 import {categoryWords, readCodes, readDescription, readName, readWords} from './read-product';
 import {Speller} from './speller';
@@ -12,9 +13,9 @@ const BATCH_ROWS = 1000;
 const ROWS_PER_TURN = 50;
 const DESCRIPTION_CHARS = 500;
 
-const isOriginal = sql<boolean>`coalesce(original, exists (
-  select from printer_supplies fit join printers on printers.id = fit.printer_id
-  where fit.sku = products.sku and lower(printers.brand) = lower(products.brand)))`;
+const brandsFitted = sql<string[] | null>`case when supply_type is not null then array(
+  select distinct printers.brand from printer_supplies fit join printers on printers.id = fit.printer_id
+  where fit.sku = products.sku) end`;
 
 async function* allProducts(db: Db) {
   for (let after: string | undefined = ''; after !== undefined;) {
@@ -31,8 +32,7 @@ const productsAfter = (db: Db, sku: string) =>
   db
     .selectFrom('products')
     .select(['sku', 'name', 'brand', 'category', 'priceCents', 'partNumber', 'barcodes'])
-    .select(['discontinued', 'replacedBy'])
-    .select(sql<boolean>`supply_type is not null and ${isOriginal}`.as('isOriginal'))
+    .select(['discontinued', 'replacedBy', 'original', brandsFitted.as('brandsFitted')])
     .select(sql<string | null>`left(description, ${DESCRIPTION_CHARS})`.as('description'))
     .where('sku', '>', sku)
     .orderBy('sku')
@@ -84,7 +84,7 @@ export async function buildCatalogIndex(db: Db) {
       listPrices.push(product.priceCents);
       nameLengths.push(name.length);
       accessoryPlaces.push(name.accessoryPlaces);
-      if (product.isOriginal) {
+      if (product.brandsFitted && isOriginalForAny(product, product.brandsFitted)) {
         originals.add(doc);
       }
       if (product.discontinued) {

@@ -1,13 +1,14 @@
 import fs from 'node:fs';
-import {hostname, tmpdir} from 'node:os';
+import {hostname} from 'node:os';
 import {join} from 'node:path';
 import {spawnSync} from 'node:child_process';
 import {afterAll, expect, test, vi} from 'vitest';
+import {scratchFolder} from '../../../../testing/command';
 import {openEmbedded} from './embedded';
 import {lockFolder} from './folder-lock';
 
-const root = fs.mkdtempSync(join(tmpdir(), 'supply-'));
-afterAll(() => fs.rmSync(root, {recursive: true}));
+const {path: root, remove} = scratchFolder();
+afterAll(remove);
 
 test('a commit is synced to disk', async () => {
   const {engine, pool} = await openEmbedded(join(root, 'synced'));

@@ -9,7 +9,7 @@ import spend from './006-spend';
 import counter from './007-counter';
 import printers from './008-printers';
 import listsAndTracking from './009-lists-and-tracking';
-import balanceAndTopItems from './010-balance-and-top-items';
+import largePrograms from './010-large-programs';
 
 /** Append only: a released migration never changes. */
 const SCRIPTS = [
@@ -22,7 +22,7 @@ const SCRIPTS = [
   counter,
   printers,
   listsAndTracking,
-  balanceAndTopItems,
+  largePrograms,
 ];
 
 const migrations: Record<string, Migration> = Object.fromEntries(

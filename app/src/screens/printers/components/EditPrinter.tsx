@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {IconButton} from '../../../components/Button';
-
 import {type KnownPrinter, useChangePrinter} from '../../../services/printers';
 import {showToast} from '../../../utils/toasts';
 import {PrinterForm} from './PrinterForm';

@@ -6,11 +6,40 @@ export default `
 create or replace function is_purchase(status text) returns boolean language sql immutable
   return counts_as_spend(status);
 
--- One finds a name's months and the other ranks a month. They start differently, so that the planner
--- cannot take one for the other's job.
-alter table spend_by_line drop constraint spend_by_line_pkey,
-  add primary key (name, company_id, user_id, grouped_by, month);
-create index on spend_by_line (month, company_id, user_id, grouped_by, total_cents);
+-- Sums by UTC month and by UTC day. They start empty, with every order waiting to be rolled up.
+drop table spend_by_buyer, spend_by_line;
+delete from spend_changes;
+insert into spend_changes (order_id, company_id, created_at, sign)
+  select id, company_id, created_at, 1 from orders where counts_as_spend(status) order by created_at;
+
+create table spend_by_buyer (
+  company_id text not null,
+  unit text not null,
+  start timestamptz not null,
+  user_id uuid not null,
+  cost_center text collate "C" not null,
+  order_count int not null,
+  total_cents bigint not null,
+  primary key (company_id, unit, start, user_id, cost_center)
+);
+
+-- One index finds a name's periods and the other ranks a period. They start differently, so that the
+-- planner cannot take one for the other's job.
+create table spend_by_line (
+  company_id text not null,
+  user_id uuid not null,
+  grouped_by text not null,
+  unit text not null,
+  start timestamptz not null,
+  name text collate "C" not null,
+  qty bigint not null,
+  total_cents bigint not null,
+  list_cents bigint not null,
+  primary key (name, company_id, user_id, grouped_by, unit, start)
+);
+create index on spend_by_line (start, unit, company_id, user_id, grouped_by, total_cents);
+
+create index on orders (user_id, created_at, number) where status not in ('delivered', 'picked_up');
 
 drop index stock_sku_idx;
 create index on stock (sku) include (location_id, on_hand, held) where location_id <> '';
