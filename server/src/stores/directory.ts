@@ -1,5 +1,4 @@
 import type {Selectable} from 'kysely';
-
 import {nearestFirst} from '@supply/contract/distance';
 import {hoursInWords} from '@supply/contract/store-hours';
 import {listStores, type Store} from '@supply/contract/stores';
