@@ -446,6 +446,27 @@ describe('billing', () => {
     });
   });
 
+  test('a status filter lists the invoices that show that status', async () => {
+    const team = await newTeam();
+    await bill(team, [
+      ['DUE-TODAY', '2025-03-14', '1', '0'],
+      ['LATE', '2025-03-13', '2', '1'],
+      ['PAID-EARLY', '2025-04-01', '1', '1'],
+      ['PAID-LATE', '2025-01-01', '1', '2'],
+    ]);
+    const listed = async query =>
+      (await team.admin.get(`/account/invoices?${query}`)).items.map(
+        each => `${each.number} ${each.status}`,
+      );
+    expect(await listed('status=open')).toEqual(['DUE-TODAY open']);
+    expect(await listed('status=overdue')).toEqual(['LATE overdue']);
+    expect(await listed('status=paid&status=overdue')).toEqual([
+      'PAID-EARLY paid',
+      'LATE overdue',
+      'PAID-LATE paid',
+    ]);
+  });
+
   test('is closed to buyers and other companies, and links only orders that the caller may see', async () => {
     const [team, other] = [await newTeam(), await newTeam()];
     const [admins, strangers] = [

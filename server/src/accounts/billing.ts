@@ -12,6 +12,11 @@ import {todayOf} from './calendar';
 /** Indexed, so that years of paid invoices are not read to reach the rest. Test it with `is`, not `=`. */
 const isPaid = sql<boolean>`(paid_cents >= amount_cents)`;
 
+const isUnpaid = sql<boolean>`${isPaid} is false`;
+
+const isPastDue = (ctx: Context, caller: Caller) =>
+  sql<boolean>`due < ${todayOf(ctx, caller)}::date`;
+
 /** An invoice is overdue from the day after it is due. Overpaying one lowers no other. */
 const invoicesOf = (ctx: Context, caller: Caller) =>
   ctx.db
@@ -21,7 +26,7 @@ const invoicesOf = (ctx: Context, caller: Caller) =>
     .select([
       sql<number>`greatest(amount_cents - paid_cents, 0)`.as('leftCents'),
       sql<InvoiceStatus>`case when ${isPaid} then 'paid'
-        when due < ${todayOf(ctx, caller)}::date then 'overdue' else 'open' end`.as('status'),
+        when ${isPastDue(ctx, caller)} then 'overdue' else 'open' end`.as('status'),
     ])
     .as('billed');
 
@@ -43,7 +48,7 @@ export async function loadBalance(ctx: Context, caller: Caller): Promise<Balance
         'uninvoicedCents',
       ),
     ])
-    .where(sql<boolean>`${isPaid} is false`)
+    .where(isUnpaid)
     .executeTakeFirstOrThrow();
   const {creditLimitCents, openBalanceCents, uninvoicedCents} = sums;
   return {
@@ -53,6 +58,19 @@ export async function loadBalance(ctx: Context, caller: Caller): Promise<Balance
   };
 }
 
+/** In terms that the index and the planner's statistics know, which the computed status is not. */
+function hasStatusAmong(ctx: Context, caller: Caller, statuses: InvoiceStatus[]) {
+  const tests = {
+    paid: sql`${isPaid} is true`,
+    open: sql`${isUnpaid} and not ${isPastDue(ctx, caller)}`,
+    overdue: sql`${isUnpaid} and ${isPastDue(ctx, caller)}`,
+  };
+  return sql<boolean>`(${sql.join(
+    statuses.map(each => tests[each]),
+    sql` or `,
+  )})`;
+}
+
 const position = z.tuple([day, text(64)]);
 
 export async function findInvoices(
@@ -60,13 +78,11 @@ export async function findInvoices(
   caller: Caller,
   {status, cursor, limit}: ParsedInput<typeof listInvoices>['query'],
 ) {
-  const paidStates = new Set(status?.map(each => each === 'paid'));
-  const direction = status && !paidStates.has(true) ? 'asc' : 'desc';
+  const direction = status && !status.includes('paid') ? 'asc' : 'desc';
   const after = readCursor(position, cursor);
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
   const conditions = [
-    status && sql<boolean>`billed.status = any(${status})`,
-    paidStates.size === 1 && sql<boolean>`${isPaid} is ${sql.lit(paidStates.has(true))}`,
+    status && hasStatusAmong(ctx, caller, status),
     after && sql<boolean>`(due, billed.number) ${beyond} (${after[0]}::date, ${after[1]})`,
   ].filter(condition => !!condition);
   const rows = await ctx.db
