@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Caller} from '../../platform/caller';
 import type {Context} from '../../platform/context';
 import {countedLines} from './roll-up';
-import {type Span, splitWholeRange} from './spans';
+import {type Span, type Split, splitWholeRange} from './spans';
 import {countedOrders, isOwners, keptPeriods, ownersFor, sumsInSpan, sumsOfPeriod} from './sums';
 
 export interface Ranked {
@@ -16,9 +16,11 @@ export const DEPTH = 40;
 /** With more rankings than this, looking their leaders up costs more than summing everything. */
 const MAX_RANKINGS = 60;
 
-async function countOwners({db}: Context, caller: Caller) {
-  const counting = sql<{count: number}>`select count(*) from ${ownersFor(caller)}`;
-  return caller.role === 'approver' ? (await counting.execute(db)).rows[0]!.count : 1;
+/** One for each owner and each month or day that is added. */
+async function countRankings({db}: Context, caller: Caller, split: Split) {
+  const {rows} = await sql<{count: number}>`
+    select count(*) from ${ownersFor(caller)}, ${keptPeriods(split)} where sign > 0`.execute(db);
+  return rows[0]!.count;
 }
 
 /**
@@ -27,10 +29,13 @@ async function countOwners({db}: Context, caller: Caller) {
  * answer is exact if it beats that. Undefined if it does not.
  */
 export async function rankFromLeaders(ctx: Context, caller: Caller, spans: Span[], count: number) {
-  if ((await countOwners(ctx, caller)) * spans.length > MAX_RANKINGS) {
+  const split = splitWholeRange(spans, ctx.now());
+  // One owner's days are never too many, so only an approver's rankings need counting.
+  const rankings =
+    caller.role === 'approver' ? await countRankings(ctx, caller, split) : spans.length;
+  if (rankings > MAX_RANKINGS) {
     return undefined;
   }
-  const split = splitWholeRange(spans, ctx.now());
   const {rows} = await sql<Ranked & {ceiling: number | null}>`
     with owners as (select owner from ${ownersFor(caller)}), leaders as (
       select owner, start, top.* from ${keptPeriods(split)}, owners, lateral (

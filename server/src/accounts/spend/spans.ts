@@ -77,6 +77,8 @@ export function splitSpans(spans: Span[], now: Date) {
   };
 }
 
+export type Split = ReturnType<typeof splitSpans>;
+
 /** The spans as one, for figures that are not told apart by month. */
 export const splitWholeRange = (spans: Span[], now: Date) =>
   splitSpans(

@@ -2,9 +2,8 @@ import {sql} from 'kysely';
 import {visibleTo} from '../../orders/visibility';
 import type {Caller} from '../../platform/caller';
 import {countedLines, EVERYONE} from './roll-up';
-import {type Span, splitSpans, splitWholeRange} from './spans';
+import {type Span, type Split, splitSpans, splitWholeRange} from './spans';
 
-type Split = ReturnType<typeof splitSpans>;
 type Grouping = 'category' | 'sku';
 
 const inSpan = (column: string) =>
