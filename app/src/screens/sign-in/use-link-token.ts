@@ -14,8 +14,9 @@ export function useLinkToken() {
     if (!isOpeningLinkSeen) {
       isOpeningLinkSeen = true;
       void Linking.getInitialURL().then(url => {
-        if (tokenIn(url)) {
-          setToken(tokenIn(url));
+        const linked = tokenIn(url);
+        if (linked) {
+          setToken(linked);
           forgetOpeningLink();
         }
       });
